@@ -1,0 +1,17 @@
+// Native libraries cannot load under Jest; each one ships its own mock.
+require('react-native-gesture-handler/jestSetup');
+require('react-native-unistyles/mocks');
+
+jest.mock('react-native-keyboard-controller', () =>
+    require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+    __esModule: true,
+    ...require('@gorhom/bottom-sheet/mock'),
+}));
+
+require('./src/theme/unistyles');
