@@ -1,0 +1,6 @@
+export interface SpeechService {
+    /** Queues `text`. It is audible with the screen locked, and lowers other audio meanwhile. */
+    speak(text: string): void;
+    /** Stops the current utterance and empties the queue. */
+    stop(): void;
+}
