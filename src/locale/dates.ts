@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+import { i18n } from './i18n';
+
+dayjs.extend(utc);
+
+/** Format of every `date` and `today` parameter in this module. */
+export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
+
+export interface SessionStart {
+    startedAt: string;
+    localDate: string;
+    utcOffsetMinutes: number;
+}
+
+/** `14 Dec`. */
+export function formatShortDate(date: string): string {
+    return dayjs(date).format('D MMM');
+}
+
+/** `14 Dec 2026`. */
+export function formatFullDate(date: string): string {
+    return dayjs(date).format('D MMM YYYY');
+}
+
+/** `Today`, `Yesterday`, `Thu 7 Jan`, or `7 Jan 2026` in another year. */
+export function formatDay(date: string, today: string): string {
+    const ageDays = dayjs.utc(today).diff(dayjs.utc(date), 'day');
+    if (ageDays === 0) return i18n.t('dates.today');
+    if (ageDays === 1) return i18n.t('dates.yesterday');
+    return dayjs(date).isSame(today, 'year')
+        ? dayjs(date).format('ddd D MMM')
+        : formatFullDate(date);
+}
+
+/** `12 Oct to 10 Jan`, with years once the range is a year long or ended in an earlier year. */
+export function formatDateRange(from: string, to: string, today: string): string {
+    const isUnambiguous = dayjs(to).isSame(today, 'year') && dayjs(to).diff(from, 'month') < 11;
+    const formatBound = isUnambiguous ? formatShortDate : formatFullDate;
+    return i18n.t('dates.range', { from: formatBound(from), to: formatBound(to) });
+}
+
+/** `6:04`, at `utcOffsetMinutes` and not in the phone's time zone. */
+export function formatTimeOfDay(instant: string | number, utcOffsetMinutes: number): string {
+    return dayjs.utc(instant).add(utcOffsetMinutes, 'minute').format('H:mm');
+}
+
+/** `Today 6:04`, as the clock read where the session was recorded. */
+export function formatSessionStart(session: SessionStart, today: string): string {
+    const timeOfDay = formatTimeOfDay(session.startedAt, session.utcOffsetMinutes);
+    return `${formatDay(session.localDate, today)} ${timeOfDay}`;
+}

@@ -1,0 +1,5 @@
+export * from './dates';
+export * from './i18n';
+export * from './numbers';
+export * from './units';
+export * from './vocabulary';

@@ -1,0 +1,86 @@
+import dayjs from 'dayjs';
+import upperFirst from 'lodash/upperFirst';
+
+import type { common } from './en/common';
+import { i18n } from './i18n';
+
+type Vocabulary = typeof common;
+type VocabularyGroup =
+    'sex' | 'colour' | 'limb' | 'surface' | 'workType' | 'country' | 'unitSystem';
+type Sex = keyof Vocabulary['sex'];
+
+/** Zero-based month in which every horse of a hemisphere becomes one year older. */
+const BIRTHDAY_MONTH_INDEX = { northern: 0, southern: 7 };
+const INTENSITIES = [1, 2, 3, 4] as const;
+
+export interface Option<Value> {
+    value: Value;
+    label: string;
+    description?: string;
+}
+
+interface HorseDescription {
+    foalYear: number | null;
+    foalingHemisphere: keyof typeof BIRTHDAY_MONTH_INDEX;
+    sex: Sex | null;
+    colour?: keyof Vocabulary['colour'] | null;
+}
+
+/** Every term of `group` as a form option, in declaration order. */
+export function getOptions<Group extends VocabularyGroup>(
+    group: Group,
+): Option<keyof Vocabulary[Group]>[] {
+    const labels: Record<string, string> = i18n.getResource(i18n.language, 'common', group);
+    return Object.entries(labels).map(([value, label]) => ({
+        value: value as keyof Vocabulary[Group],
+        label,
+    }));
+}
+
+export function getIntensityOptions(): Option<(typeof INTENSITIES)[number]>[] {
+    return INTENSITIES.map((value) => ({
+        value,
+        label: i18n.t(`intensity.${value}`),
+        description: i18n.t(`intensityDetail.${value}`),
+    }));
+}
+
+/** The going scale for `country` and `surface`. A session stores the label itself. */
+export function getGoingOptions(
+    country: keyof Vocabulary['country'],
+    surface: keyof Vocabulary['surface'] | null,
+): Option<string>[] {
+    const turfScale = country === 'AU' ? 'australia' : 'turf';
+    const scale = surface === null || surface === 'turf' ? turfScale : 'allWeather';
+    return i18n
+        .t(`going.${scale}`, { returnObjects: true })
+        .map((label) => ({ value: label, label }));
+}
+
+function formatAge(
+    { foalYear, foalingHemisphere }: HorseDescription,
+    today: string,
+): string | null {
+    if (foalYear === null) return null;
+    const date = dayjs(today);
+    const isBeforeBirthday = date.month() < BIRTHDAY_MONTH_INDEX[foalingHemisphere];
+    const age = date.year() - foalYear - (isBeforeBirthday ? 1 : 0);
+    if (age < 1) return i18n.t('horse.foal');
+    return age === 1 ? i18n.t('horse.yearling') : i18n.t('horse.age', { age });
+}
+
+/** `3yo bay filly`. Unknown parts are omitted, so the result can be empty. */
+export function describeHorse(horse: HorseDescription, today: string): string {
+    const words = [
+        formatAge(horse, today),
+        horse.colour && i18n.t(`colour.${horse.colour}`),
+        horse.sex && i18n.t(`sex.${horse.sex}`),
+    ];
+    return upperFirst(words.filter(Boolean).join(' ').toLowerCase());
+}
+
+/** The i18next `context` that selects a key's `_female` or `_male` form. */
+export function getSexContext(sex: Sex | null): 'female' | 'male' | undefined {
+    if (sex === null) return undefined;
+    return sex === 'filly' || sex === 'mare' ? 'female' : 'male';
+}
