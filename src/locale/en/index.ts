@@ -1,6 +1,7 @@
 import { alerts } from './alerts';
 import { auth } from './auth';
 import { common } from './common';
+import { device } from './device';
 import { history } from './history';
 import { horses } from './horses';
 import { live } from './live';
@@ -15,11 +16,13 @@ import { summary } from './summary';
 import { sync } from './sync';
 import { team } from './team';
 import { tracks } from './tracks';
+import { watch } from './watch';
 
 export const en = {
     alerts,
     auth,
     common,
+    device,
     history,
     horses,
     live,
@@ -34,4 +37,5 @@ export const en = {
     sync,
     team,
     tracks,
+    watch,
 };
