@@ -1,3 +1,4 @@
+/// <reference types="expo/types" />
 // Unistyles must be configured before any module creates a style sheet.
 import '@/theme/unistyles';
 

@@ -6,12 +6,13 @@ export function createDeviceRealtime(apiUrl: string): RealtimeService {
     const { origin, pathname } = new URL(`${apiUrl}/socket.io`);
 
     return {
-        // WebSocket only: long polling would need sticky routing across server processes.
-        createSocket: (credentials) =>
+        createSocket: (getAuth) =>
             io(origin, {
                 path: pathname,
-                auth: credentials,
+                auth: (sendAuth) => void getAuth().then(sendAuth),
+                // Long polling would need sticky routing across server processes.
                 transports: ['websocket'],
+                autoConnect: false,
                 forceNew: true,
             }),
     };
