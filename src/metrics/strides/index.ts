@@ -1,6 +1,7 @@
 export { getFingerprintCurve, getUsualCurves } from './fingerprints';
 export type { Lead } from './gait';
 export type { MotionBlock } from './motion-block';
+export { createStrideDetector, type StrideDetector } from './stride-detector';
 export { createStrideRateLookup, getStrideLengthM } from './stride-rate';
 export {
     createStrideTracker,
