@@ -201,3 +201,36 @@ export interface AnalysisOptions {
     /** The part of the recording that counts. Its bounds act as Start and Stop. */
     trim: TimeRange | null;
 }
+
+/** A heart rate zone, which is also its load weight per minute. */
+export type Intensity = 1 | 2 | 3 | 4;
+
+/** The part of a session summary that bests and trends read. */
+export interface HistorySession {
+    id: string;
+    /** `YYYY-MM-DD` on the recording phone at Start. */
+    localDate: string;
+    /** ISO 8601. */
+    startedAt: string;
+    gapIntensity: number | null;
+    metrics: SessionMetrics;
+}
+
+/** The part of a session summary that ACWR, readiness and the symmetry flag read. */
+export interface WorkloadRow {
+    id: string;
+    localDate: string;
+    startedAt: string;
+    /** The result of `getSessionLoad`. */
+    load: number | null;
+    peakHr: number | null;
+    recoveryScore: number | null;
+    symmetryIndex: number | null;
+    symmetryLimb: Limb | null;
+}
+
+export interface DailyHrv {
+    /** `YYYY-MM-DD`. */
+    date: string;
+    rmssdMs: number;
+}
