@@ -1,10 +1,8 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
 
+import { getDestination, interpolateCoordinate } from '@/metrics/geo';
 import type { Coordinate } from '@/metrics/types';
 
-const WGS84_SEMI_MAJOR_AXIS_M = 6_378_137;
-const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** The share of an oval's length that its two straights take. */
 const OVAL_STRAIGHT_SHARE = 0.5;
 
@@ -15,34 +13,8 @@ export interface Waypoint extends Coordinate {
     distanceM: number;
 }
 
-export function offsetCoordinate(origin: Coordinate, eastM: number, northM: number): Coordinate {
-    const latitude = origin.lat * RADIANS_PER_DEGREE;
-    const curvature = 1 - WGS84_ECCENTRICITY_SQUARED * Math.sin(latitude) ** 2;
-    const normalRadiusM = WGS84_SEMI_MAJOR_AXIS_M / Math.sqrt(curvature);
-    const meridianRadiusM = (normalRadiusM * (1 - WGS84_ECCENTRICITY_SQUARED)) / curvature;
-    return {
-        lat: origin.lat + northM / meridianRadiusM / RADIANS_PER_DEGREE,
-        lon: origin.lon + eastM / (normalRadiusM * Math.cos(latitude)) / RADIANS_PER_DEGREE,
-    };
-}
-
-function offsetAlongHeading(
-    origin: Coordinate,
-    headingDeg: number,
-    forwardM: number,
-    rightM: number,
-): Coordinate {
-    const sine = Math.sin(headingDeg * RADIANS_PER_DEGREE);
-    const cosine = Math.cos(headingDeg * RADIANS_PER_DEGREE);
-    return offsetCoordinate(
-        origin,
-        forwardM * sine + rightM * cosine,
-        forwardM * cosine - rightM * sine,
-    );
-}
-
 export function createStraightCourse(start: Coordinate, headingDeg: number): Course {
-    return (distanceM) => offsetAlongHeading(start, headingDeg, distanceM, 0);
+    return (distanceM) => getDestination(start, headingDeg, distanceM);
 }
 
 /** Runs anticlockwise, from the beginning of the straight that points along `headingDeg`. */
@@ -58,10 +30,10 @@ export function createOvalCourse(center: Coordinate, lengthM: number, headingDeg
         const turnAngle = Math.max(0, progressM - straightM) / radiusM;
         const forwardM =
             Math.min(progressM, straightM) - straightM / 2 + radiusM * Math.sin(turnAngle);
-        return offsetAlongHeading(
-            center,
-            halfLapHeadingDeg,
-            forwardM,
+        const centerLinePoint = getDestination(center, halfLapHeadingDeg, forwardM);
+        return getDestination(
+            centerLinePoint,
+            halfLapHeadingDeg + 90,
             radiusM * Math.cos(turnAngle),
         );
     };
@@ -75,10 +47,7 @@ export function createRecordedCourse(waypoints: Waypoint[]): Course {
         const from = waypoints[index - 1];
         const to = waypoints[index];
         const fraction = (distanceM - from.distanceM) / (to.distanceM - from.distanceM);
-        return {
-            lat: from.lat + (to.lat - from.lat) * fraction,
-            lon: from.lon + (to.lon - from.lon) * fraction,
-        };
+        return interpolateCoordinate(from, to, fraction);
     };
 }
 

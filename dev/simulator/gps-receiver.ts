@@ -1,6 +1,6 @@
+import { applyOffset } from '@/metrics/geo';
 import type { LocationSample } from '@/metrics/types';
 
-import { offsetCoordinate } from './course';
 import type { Horse } from './horse';
 import type { Random } from './random';
 
@@ -47,11 +47,10 @@ export class GpsReceiver {
             east: random.drawNormal(this.drift.east * DRIFT_RETENTION, innovation),
             north: random.drawNormal(this.drift.north * DRIFT_RETENTION, innovation),
         };
-        const { lat, lon } = offsetCoordinate(
-            this.horse.getPosition(timeMs),
-            random.drawNormal(this.drift.east * noise.driftM, noise.whiteM),
-            random.drawNormal(this.drift.north * noise.driftM, noise.whiteM),
-        );
+        const { lat, lon } = applyOffset(this.horse.getPosition(timeMs), {
+            eastM: random.drawNormal(this.drift.east * noise.driftM, noise.whiteM),
+            northM: random.drawNormal(this.drift.north * noise.driftM, noise.whiteM),
+        });
         return {
             timeMs,
             lat,

@@ -17,7 +17,7 @@ const MAX_CLOCK_DRIFT = 60e-6;
 const MAX_SAMPLE_RATE_ERROR = 0.015;
 const LATENCY_MS = { min: 8, max: 45, retransmission: 120 };
 const RETRANSMISSION_PROBABILITY = 0.01;
-const DEFAULT_LOSS_PROBABILITY = 0.002;
+export const DEFAULT_LOSS_PROBABILITY = 0.002;
 
 export interface MotionOptions {
     /** Nominal rate, as in `/Meas/IMU6/<rate>`. */
@@ -42,7 +42,6 @@ export class MotionSensor {
     private packetTimeMs: number;
     private arrivalTimeMs = 0;
 
-    /** Generators in the same state give the same mounting and the same clock. */
     constructor(
         horse: Horse,
         limb: Limb,
