@@ -14,6 +14,10 @@ export interface SessionStart {
     utcOffsetMinutes: number;
 }
 
+export function toLocalDate(instant: string | number, utcOffsetMinutes: number): string {
+    return dayjs.utc(instant).add(utcOffsetMinutes, 'minute').format(ISO_DATE_FORMAT);
+}
+
 /** `14 Dec`. */
 export function formatShortDate(date: string): string {
     return dayjs(date).format('D MMM');

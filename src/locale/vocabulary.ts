@@ -1,5 +1,6 @@
-import dayjs from 'dayjs';
 import upperFirst from 'lodash/upperFirst';
+
+import { getHorseAge } from '@/metrics/horse-age';
 
 import type { common } from './en/common';
 import { i18n } from './i18n';
@@ -9,8 +10,6 @@ type VocabularyGroup =
     'sex' | 'colour' | 'limb' | 'surface' | 'workType' | 'country' | 'unitSystem';
 type Sex = keyof Vocabulary['sex'];
 
-/** Zero-based month in which every horse of a hemisphere becomes one year older. */
-const BIRTHDAY_MONTH_INDEX = { northern: 0, southern: 7 };
 const INTENSITIES = [1, 2, 3, 4] as const;
 
 export interface Option<Value> {
@@ -21,7 +20,7 @@ export interface Option<Value> {
 
 interface HorseDescription {
     foalYear: number | null;
-    foalingHemisphere: keyof typeof BIRTHDAY_MONTH_INDEX;
+    foalingHemisphere: 'northern' | 'southern';
     sex: Sex | null;
     colour?: keyof Vocabulary['colour'] | null;
 }
@@ -62,9 +61,7 @@ function formatAge(
     today: string,
 ): string | null {
     if (foalYear === null) return null;
-    const date = dayjs(today);
-    const isBeforeBirthday = date.month() < BIRTHDAY_MONTH_INDEX[foalingHemisphere];
-    const age = date.year() - foalYear - (isBeforeBirthday ? 1 : 0);
+    const age = getHorseAge(foalYear, foalingHemisphere, today);
     if (age < 1) return i18n.t('horse.foal');
     return age === 1 ? i18n.t('horse.yearling') : i18n.t('horse.age', { age });
 }
@@ -83,4 +80,13 @@ export function describeHorse(horse: HorseDescription, today: string): string {
 export function getSexContext(sex: Sex | null): 'female' | 'male' | undefined {
     if (sex === null) return undefined;
     return sex === 'filly' || sex === 'mare' ? 'female' : 'male';
+}
+
+/** The first letters of the first two words of `name`. */
+export function getInitials(name: string): string {
+    const words = name.trim().split(/\s+/).slice(0, 2);
+    return words
+        .map((word) => Array.from(word)[0] ?? '')
+        .join('')
+        .toUpperCase();
 }

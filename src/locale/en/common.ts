@@ -17,6 +17,7 @@ export const common = {
     states: {
         loading: 'Loading',
         pending: 'Waiting to sync',
+        refused: 'Could not sync',
         errorTitle: 'Something went wrong',
         errorMessage: 'Nothing has been lost. Try again.',
         offlineTitle: 'No signal',

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import {
+    Text as NativeText,
+    type TextProps as NativeTextProps,
+    type TextStyle,
+} from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import type { ColorName, TextVariant } from '@/theme/tokens';
+
+type TextAlign = 'auto' | 'left' | 'center' | 'right';
+
+/** Limits on the system text scale. Type that is already large grows least. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+    figureHero: 1,
+    figureLarge: 1.1,
+    figure: 1.15,
+    title: 1.2,
+    heading: 1.3,
+};
+export const MAX_FONT_SCALE = 1.6;
+
+/** React Native accepts the string form but types only the array, which Unistyles reads as breakpoints. */
+const TABULAR_NUMERALS = 'tabular-nums' as unknown as TextStyle['fontVariant'];
+
+const styles = StyleSheet.create((theme) => ({
+    text: (variant: TextVariant, color: ColorName, align: TextAlign, isTabular: boolean) => ({
+        ...theme.typography[variant],
+        color: theme.colors[color],
+        textAlign: align,
+        fontVariant: isTabular ? TABULAR_NUMERALS : undefined,
+        flexShrink: 1,
+    }),
+}));
+
+export interface TextProps extends NativeTextProps {
+    variant?: TextVariant;
+    color?: ColorName;
+    align?: TextAlign;
+    /** Defaults to true for the `figure*` variants. */
+    isTabular?: boolean;
+}
+
+export function Text({
+    variant = 'body',
+    color = 'text',
+    align = 'auto',
+    isTabular = variant.startsWith('figure'),
+    style,
+    ...props
+}: TextProps): ReactElement {
+    return (
+        <NativeText
+            maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+            style={[styles.text(variant, color, align, isTabular), style]}
+            {...props}
+        />
+    );
+}
