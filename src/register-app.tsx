@@ -7,7 +7,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Fragment, type ComponentType, type PropsWithChildren, type ReactElement } from 'react';
 
-import { createRuntime } from '@/runtime/create-runtime';
+import { createRuntime, type Runtime } from '@/runtime/create-runtime';
 import { RuntimeProvider } from '@/runtime/runtime-provider';
 import type { Services } from '@/services';
 
@@ -17,7 +17,7 @@ const routes = require.context('./routes', true, /\.tsx$/);
 export function registerApp(
     services: Services,
     Wrapper: ComponentType<PropsWithChildren> = Fragment,
-): void {
+): Runtime {
     // The root layout hides the splash screen once the fonts have loaded.
     void preventAutoHideAsync();
 
@@ -35,4 +35,5 @@ export function registerApp(
     }
 
     registerRootComponent(App);
+    return runtime;
 }
