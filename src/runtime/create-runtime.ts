@@ -1,18 +1,79 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { type Account, createAccount } from '@/account/account';
+import type { ApiClient } from '@/api/client';
+import { startCues } from '@/recording/cues';
+import { createRecorder, type Recorder } from '@/recording/recorder';
+import { createSensorManager, type SensorManager } from '@/sensors/sensor-manager';
 import type { Services } from '@/services';
+import { migrateStorage } from '@/storage/migrations';
 import { createPreferencesStore, type PreferencesStore } from '@/stores/preferences';
+import { createSessionOutbox } from '@/sync/session-outbox';
+import { createStableManager, type StableManager } from '@/sync/stable-manager';
 
+/** The app's long-lived objects. They exist outside React, so a background launch can record. */
 export interface Runtime {
     services: Services;
+    api: ApiClient;
     queryClient: QueryClient;
     preferences: PreferencesStore;
+    account: Account;
+    stables: StableManager;
+    sensorManager: SensorManager;
+    recorder: Recorder;
 }
 
 export function createRuntime(services: Services): Runtime {
-    return {
+    migrateStorage(services.storage);
+
+    const preferences = createPreferencesStore(services.storage);
+    const account = createAccount(services);
+    const { api } = account;
+    const stables = createStableManager({
         services,
-        queryClient: new QueryClient(),
-        preferences: createPreferencesStore(services.storage),
-    };
+        api,
+        account,
+        onRecordingReleased: (sessionId) => recorder.deleteJournal(sessionId),
+    });
+    const sensorManager = createSensorManager(services);
+    const outbox = createSessionOutbox(stables);
+    const recorder = createRecorder({ services, sensorManager, outbox });
+    const queryClient = createQueryClient(services, account);
+
+    stables.start();
+    startCues(services, recorder, () => {
+        const { areCalloutsEnabled, calloutMinSpeedMs, unitSystem } = preferences.getState();
+        const stable = stables.store.getState().current?.repository.getStable();
+        return {
+            areCalloutsEnabled,
+            calloutMinSpeedMs,
+            units: unitSystem ?? stable?.units ?? 'metric',
+        };
+    });
+    recorder.restore();
+
+    return { services, api, queryClient, preferences, account, stables, sensorManager, recorder };
+}
+
+function createQueryClient({ network }: Services, account: Account): QueryClient {
+    // Requests fail at once when offline, so that the screen can say so and offer Retry.
+    const requestOptions = { networkMode: 'always', retry: false } as const;
+    const queryClient = new QueryClient({
+        defaultOptions: { queries: requestOptions, mutations: requestOptions },
+    });
+
+    account.store.subscribe((state, previousState) => {
+        if (state.user?.id !== previousState.user?.id) {
+            queryClient.clear();
+        }
+    });
+    network.onOnlineChange((isOnline) => {
+        if (isOnline) {
+            void queryClient.refetchQueries({
+                type: 'active',
+                predicate: (query) => query.state.status === 'error',
+            });
+        }
+    });
+    return queryClient;
 }

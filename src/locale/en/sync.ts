@@ -1,1 +1,32 @@
-export const sync = {} as const;
+export const sync = {
+    errors: {
+        network: 'Firstlot could not reach the server. Check your signal and try again.',
+        timeout: 'The server took too long to answer. Try again.',
+        server: 'The server is having trouble. Try again in a moment.',
+        storageFull: 'This phone’s storage is full. Free up some space and try again.',
+        invalidField: 'That was not accepted. Check it and try again.',
+        unknown: 'That did not work. Try again.',
+    },
+    errorCodes: {
+        unauthorized: 'You have been signed out. Sign in again to carry on.',
+        invalid_credentials: 'That e-mail and password do not match.',
+        forbidden: 'Only the trainer can do that.',
+        membership_revoked: 'You no longer have access to this stable.',
+        not_found: 'That no longer exists.',
+        record_deleted: 'That has been deleted.',
+        stable_not_found: 'This stable has been closed.',
+        email_taken: 'That e-mail already has an account. Sign in instead.',
+        duplicate_name: 'That name is already in use in this stable.',
+        already_member: 'That person is already in this stable.',
+        invite_not_pending: 'That invite has already been used or withdrawn.',
+        horse_not_found: 'Its horse has been deleted.',
+        horse_limit_reached: 'Your plan has no room for another horse.',
+        horse_read_only: 'This horse is over your plan’s limit, so it is read-only.',
+        purchase_unavailable: 'Plans cannot be bought in the app at the moment.',
+        invalid_receipt: 'The purchase could not be confirmed.',
+        invalid_code: 'That code is wrong or has expired.',
+        body_too_large: 'That is too large to send.',
+        validation_failed: 'The server did not accept some of the details.',
+        rate_limited: 'Too many tries. Wait a few minutes and try again.',
+    },
+} as const;

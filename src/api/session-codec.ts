@@ -1,0 +1,149 @@
+import sortBy from 'lodash/sortBy';
+import times from 'lodash/times';
+
+import {
+    type HeartRateSample,
+    type Limb,
+    LIMBS,
+    type LocationSample,
+    type Recording,
+    type StrideEvent,
+} from '@/metrics/types';
+
+import type { EncodedRecording, Schemas } from './types';
+
+const COORDINATE_SCALE = 1e7;
+const SPEED_SCALE = 100;
+const ACCURACY_SCALE = 10;
+const CONTACT_SCALE = 10;
+const PEAK_LOAD_SCALE = 100;
+const MISSING_SPEED = -1;
+const LOAD_CURVE_POINT_COUNT = 16;
+
+// The server's limits. The encoder enforces them, so that no value can get a recording refused.
+const MAX_INTEGER = 2 ** 31 - 1;
+const MAX_ROW_COUNT = 200_000;
+const MAX_DROPOUT_COUNT = 20_000;
+
+/** Fixes with impossible coordinates are dropped, and other out-of-range values are clamped. */
+export function encodeRecording(recording: Recording): EncodedRecording {
+    const locations = recording.locations.filter(hasValidCoordinate).slice(0, MAX_ROW_COUNT);
+    const heartRates = recording.heartRates.slice(0, MAX_ROW_COUNT);
+
+    return {
+        stopTimeMs: Math.max(0, toInteger(recording.stopTimeMs)),
+        dropouts: recording.dropouts.slice(0, MAX_DROPOUT_COUNT).map((dropout) => ({
+            ...dropout,
+            from: toInteger(dropout.from),
+            to: toInteger(dropout.to),
+        })),
+        samples: {
+            locations: {
+                timeMs: encodeColumn(locations, (fix) => fix.timeMs),
+                latE7: encodeColumn(locations, (fix) => fix.lat * COORDINATE_SCALE),
+                lonE7: encodeColumn(locations, (fix) => fix.lon * COORDINATE_SCALE),
+                speedMsE2: encodeColumn(locations, ({ speedMs }) =>
+                    speedMs !== null && speedMs >= 0 ? speedMs * SPEED_SCALE : MISSING_SPEED,
+                ),
+                accuracyME1: encodeColumn(locations, (fix) => fix.accuracyM * ACCURACY_SCALE),
+            },
+            heartRates: {
+                timeMs: encodeColumn(heartRates, (sample) => sample.timeMs),
+                bpm: encodeColumn(heartRates, (sample) => sample.bpm),
+            },
+        },
+        strideEvents: LIMBS.map((limb) => encodeStrides(limb, recording.strides)).filter(
+            (columns) => columns.timeMs.length > 0,
+        ),
+    };
+}
+
+/** The decoded strides are in order of time. */
+export function decodeRecording(encoded: EncodedRecording): Recording {
+    return {
+        stopTimeMs: encoded.stopTimeMs,
+        dropouts: encoded.dropouts,
+        locations: decodeLocations(encoded.samples.locations),
+        heartRates: decodeHeartRates(encoded.samples.heartRates),
+        strides: sortBy(encoded.strideEvents.flatMap(decodeStrides), (stride) => stride.timeMs),
+    };
+}
+
+function hasValidCoordinate({ lat, lon }: LocationSample): boolean {
+    return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
+function encodeStrides(limb: Limb, allStrides: StrideEvent[]): Schemas['StrideColumns'] {
+    const strides = allStrides.filter((stride) => stride.limb === limb).slice(0, MAX_ROW_COUNT);
+    return {
+        limb,
+        timeMs: encodeColumn(strides, (stride) => stride.timeMs),
+        contactMsE1: encodeColumn(strides, (stride) => stride.contactMs * CONTACT_SCALE),
+        peakLoadGE2: encodeColumn(strides, (stride) => stride.peakLoadG * PEAK_LOAD_SCALE),
+        isSaturated: encodeColumn(strides, (stride) => Number(stride.isSaturated)),
+        loadCurve: times(LOAD_CURVE_POINT_COUNT, (pointIndex) =>
+            encodeColumn(strides, (stride) => stride.loadCurve[pointIndex]),
+        ),
+    };
+}
+
+function decodeLocations(columns: Schemas['LocationColumns']): LocationSample[] {
+    const lats = decodeColumn(columns.latE7);
+    const lons = decodeColumn(columns.lonE7);
+    const speeds = decodeColumn(columns.speedMsE2);
+    const accuracies = decodeColumn(columns.accuracyME1);
+    return decodeColumn(columns.timeMs).map((timeMs, index) => ({
+        timeMs,
+        lat: lats[index] / COORDINATE_SCALE,
+        lon: lons[index] / COORDINATE_SCALE,
+        speedMs: speeds[index] === MISSING_SPEED ? null : speeds[index] / SPEED_SCALE,
+        accuracyM: accuracies[index] / ACCURACY_SCALE,
+    }));
+}
+
+function decodeHeartRates(columns: Schemas['HeartRateColumns']): HeartRateSample[] {
+    const bpms = decodeColumn(columns.bpm);
+    return decodeColumn(columns.timeMs).map((timeMs, index) => ({ timeMs, bpm: bpms[index] }));
+}
+
+function decodeStrides(columns: Schemas['StrideColumns']): StrideEvent[] {
+    const contacts = decodeColumn(columns.contactMsE1);
+    const peakLoads = decodeColumn(columns.peakLoadGE2);
+    const saturations = decodeColumn(columns.isSaturated);
+    const curvePoints = columns.loadCurve.map(decodeColumn);
+    return decodeColumn(columns.timeMs).map((timeMs, index) => ({
+        timeMs,
+        limb: columns.limb,
+        contactMs: contacts[index] / CONTACT_SCALE,
+        peakLoadG: peakLoads[index] / PEAK_LOAD_SCALE,
+        loadCurve: curvePoints.map((points) => points[index]),
+        isSaturated: saturations[index] === 1,
+    }));
+}
+
+function encodeColumn<Row>(rows: Row[], getValue: (row: Row) => number): number[] {
+    const deltas = new Array<number>(rows.length);
+    let previousValue = 0;
+    for (let index = 0; index < rows.length; index += 1) {
+        const value = toInteger(getValue(rows[index]));
+        deltas[index] = value - previousValue;
+        previousValue = value;
+    }
+    return deltas;
+}
+
+function decodeColumn(deltas: number[]): number[] {
+    const values = deltas.slice();
+    for (let index = 1; index < values.length; index += 1) {
+        values[index] += values[index - 1];
+    }
+    return values;
+}
+
+/** `NaN` fails both comparisons and becomes `MAX_INTEGER`, so that an unknown accuracy stays poor. */
+function toInteger(value: number): number {
+    if (value < -MAX_INTEGER) {
+        return -MAX_INTEGER;
+    }
+    return value <= MAX_INTEGER ? Math.round(value) : MAX_INTEGER;
+}

@@ -1,0 +1,56 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useRuntime, useServices } from '@/runtime/runtime-provider';
+import type { WritableResource } from '@/sync/outbox-entry';
+import type { SyncState } from '@/sync/sync-engine';
+
+import { subscribeToNothing, useRepositorySelector, useStableContext } from './use-stable-context';
+
+export type PendingState = 'pending' | 'refused';
+
+export interface SyncStatus extends SyncState {
+    /** Epoch milliseconds. */
+    lastSyncedAt: number | null;
+    /** Excludes the refused changes. */
+    pendingCount: number;
+    refusedCount: number;
+}
+
+const IDLE_STATE: SyncState = { isSyncing: false, failure: null };
+
+export function useIsOnline(): boolean {
+    const { network } = useServices();
+    return useSyncExternalStore(network.onOnlineChange, network.isOnline);
+}
+
+/** Returns `null` once the server has accepted every change to the record. */
+export function usePendingState(resource: WritableResource, id: string): PendingState | null {
+    return useRepositorySelector(({ outbox }) => {
+        const entry = outbox.find(resource, id);
+        return entry && (entry.refusal === null ? 'pending' : 'refused');
+    }, null);
+}
+
+export function useSyncStatus(): SyncStatus {
+    const store = useStableContext()?.syncEngine.store;
+    const state = useSyncExternalStore(
+        store?.subscribe ?? subscribeToNothing,
+        () => store?.getState() ?? IDLE_STATE,
+    );
+    const entries = useRepositorySelector(({ outbox }) => outbox.list(), null) ?? [];
+    const refusedCount = entries.filter(({ refusal }) => refusal !== null).length;
+    const lastSyncedAt = useRepositorySelector(
+        (repository) => repository.getServerRecords().getMetadata().lastSyncedAtMs,
+        null,
+    );
+    return { ...state, lastSyncedAt, pendingCount: entries.length - refusedCount, refusedCount };
+}
+
+/** Syncs all of the user's stables. The promise never rejects: `useSyncStatus` has the failure. */
+export function useSyncNow(): () => Promise<void> {
+    const { store } = useRuntime().stables;
+    return useCallback(async () => {
+        const { contexts } = store.getState();
+        await Promise.allSettled(contexts.map(({ syncEngine }) => syncEngine.syncNow()));
+    }, [store]);
+}

@@ -1,0 +1,27 @@
+import type { Identified } from '@/storage/collection';
+
+import { createEndpoints, type ResourceEndpoints } from './endpoints';
+import type { OutboxEntry, WritableRecord, WritableResource } from './outbox-entry';
+import type { SyncRun } from './sync-engine';
+
+/** Makes the one request that `entry` needs next. Resolves to the record, or `null` once deleted. */
+export async function sendEntry(run: SyncRun, entry: OutboxEntry): Promise<Identified | null> {
+    const { resource, recordId, created, changes, isDeleted } = entry;
+    const endpoints = createEndpoints(run.api, run.stableId)[
+        resource
+    ] as ResourceEndpoints<WritableResource>;
+
+    if (isDeleted && endpoints.delete) {
+        await endpoints.delete(recordId);
+        return null;
+    }
+    if (created && endpoints.create) {
+        const details = run.repository.outbox.getDetails(recordId);
+        const body = { ...created, ...details, ...changes };
+        return endpoints.create(body as WritableRecord<WritableResource>);
+    }
+    if (changes && endpoints.update) {
+        return endpoints.update(recordId, changes);
+    }
+    throw new Error(`No endpoint delivers the outbox entry of ${resource} ${recordId}`);
+}
