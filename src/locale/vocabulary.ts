@@ -11,6 +11,22 @@ type VocabularyGroup =
 type Sex = keyof Vocabulary['sex'];
 
 const INTENSITIES = [1, 2, 3, 4] as const;
+const GOING_SCALES = {
+    australia: [
+        'firm1',
+        'firm2',
+        'good3',
+        'good4',
+        'soft5',
+        'soft6',
+        'soft7',
+        'heavy8',
+        'heavy9',
+        'heavy10',
+    ],
+    turf: ['firm', 'goodToFirm', 'good', 'goodToSoft', 'soft', 'heavy'],
+    allWeather: ['fast', 'standardToFast', 'standard', 'standardToSlow', 'slow'],
+} as const;
 
 export interface Option<Value> {
     value: Value;
@@ -39,21 +55,19 @@ export function getOptions<Group extends VocabularyGroup>(
 export function getIntensityOptions(): Option<(typeof INTENSITIES)[number]>[] {
     return INTENSITIES.map((value) => ({
         value,
-        label: i18n.t(`intensity.${value}`),
-        description: i18n.t(`intensityDetail.${value}`),
+        label: i18n.t(`intensity.zone${value}`),
+        description: i18n.t(`intensityDetail.zone${value}`),
     }));
 }
 
-/** The going scale for `country` and `surface`. A session stores the label itself. */
+/** The going scale for `country` and `surface`. */
 export function getGoingOptions(
     country: keyof Vocabulary['country'],
     surface: keyof Vocabulary['surface'] | null,
-): Option<string>[] {
+): Option<keyof Vocabulary['going']>[] {
     const turfScale = country === 'AU' ? 'australia' : 'turf';
     const scale = surface === null || surface === 'turf' ? turfScale : 'allWeather';
-    return i18n
-        .t(`going.${scale}`, { returnObjects: true })
-        .map((label) => ({ value: label, label }));
+    return GOING_SCALES[scale].map((value) => ({ value, label: i18n.t(`going.${value}`) }));
 }
 
 function formatAge(

@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+    BottomSheetScrollView,
+    type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
     createContext,
@@ -61,7 +64,7 @@ function SheetHandle(): ReactElement {
     return <View style={styles.handle} />;
 }
 
-function SheetBackground({ style }: { style?: object | null }): ReactElement {
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
     const { theme } = useUnistyles();
     const { card } = theme.radius;
     return (

@@ -1,0 +1,29 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { useRole } from '@/hooks/use-account';
+
+import { CrashScreen } from './crash-screen';
+import { TabBar } from './tab-bar';
+
+export function TabsLayout(): ReactElement {
+    const role = useRole();
+    return (
+        <Tabs
+            screenOptions={{ headerShown: false }}
+            tabBar={(props) => <TabBar {...props} />}
+            unstable_screenErrorBoundary={CrashScreen}
+        >
+            <Tabs.Protected guard={role !== 'owner'}>
+                <Tabs.Screen name="index" />
+            </Tabs.Protected>
+            <Tabs.Protected guard={role === 'trainer'}>
+                <Tabs.Screen name="live" />
+            </Tabs.Protected>
+            <Tabs.Protected guard={role === 'trainer' || role === 'owner'}>
+                <Tabs.Screen name="reports" />
+            </Tabs.Protected>
+            <Tabs.Screen name="settings" />
+        </Tabs>
+    );
+}
