@@ -43,3 +43,14 @@ class SyncedModel(Model):
         ForeignKey("stables.id", ondelete="CASCADE"), sort_order=-1
     )
     revision: Mapped[int] = mapped_column(BigInteger, sort_order=-1)
+
+
+class HorseRecordModel(SyncedModel):
+    """Part of a horse's history: the trainer, its rider and the horse's jockeys can read it."""
+
+    __abstract__ = True
+
+    horse_id: Mapped[str] = mapped_column(ForeignKey("horses.id", ondelete="CASCADE"), index=True)
+    rider_id: Mapped[str | None] = mapped_column(
+        ForeignKey("memberships.id", ondelete="SET NULL"), index=True
+    )

@@ -19,6 +19,8 @@ LOAD_CURVE_POINT_COUNT = 16
 TimeMs = Annotated[int, Field(ge=-MAX_TIME_MS, le=MAX_TIME_MS)]
 Count = Annotated[int, Field(ge=0, le=MAX_TIME_MS)]
 Magnitude = Annotated[float, Field(ge=0, le=MAX_MAGNITUDE)]
+# The adjustment can exceed any `raw_s` by 3%.
+AdjustedTime = Annotated[float, Field(ge=0, le=2 * MAX_MAGNITUDE)]
 Ring = Annotated[list[float], Field(max_length=LOAD_CURVE_POINT_COUNT)]
 
 
@@ -39,7 +41,7 @@ class Sectional(Schema):
     distance_m: Magnitude
     end_time_ms: TimeMs
     raw_s: Magnitude
-    adjusted_s: Magnitude
+    adjusted_s: AdjustedTime
     bearing_deg: float = Field(ge=-360, le=360)
     is_estimated: bool
 
@@ -47,7 +49,7 @@ class Sectional(Schema):
 class TimedDistance(Schema):
     distance_m: Magnitude
     raw_s: Magnitude
-    adjusted_s: Magnitude
+    adjusted_s: AdjustedTime
     bearings_deg: list[Annotated[int, Field(ge=-360, le=360)]] = Field(
         max_length=MAX_TIMED_DISTANCES
     )
