@@ -2,6 +2,9 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { type Account, createAccount } from '@/account/account';
 import type { ApiClient } from '@/api/client';
+import { startLivePublisher } from '@/live/publisher';
+import { createLiveViewer, type LiveViewer } from '@/live/viewer';
+import type { UnitSystem } from '@/metrics/types';
 import { startCues } from '@/recording/cues';
 import { createRecorder, type Recorder } from '@/recording/recorder';
 import { createSensorManager, type SensorManager } from '@/sensors/sensor-manager';
@@ -10,6 +13,7 @@ import { migrateStorage } from '@/storage/migrations';
 import { createPreferencesStore, type PreferencesStore } from '@/stores/preferences';
 import { createSessionOutbox } from '@/sync/session-outbox';
 import { createStableManager, type StableManager } from '@/sync/stable-manager';
+import { startWatchBridge } from '@/watch/watch-bridge';
 
 /** The app's long-lived objects. They exist outside React, so a background launch can record. */
 export interface Runtime {
@@ -21,6 +25,7 @@ export interface Runtime {
     stables: StableManager;
     sensorManager: SensorManager;
     recorder: Recorder;
+    liveViewer: LiveViewer;
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -39,20 +44,34 @@ export function createRuntime(services: Services): Runtime {
     const outbox = createSessionOutbox(stables);
     const recorder = createRecorder({ services, sensorManager, outbox });
     const queryClient = createQueryClient(services, account);
+    const liveDependencies = { services, getToken: () => account.getToken() };
+    const liveViewer = createLiveViewer(liveDependencies);
+
+    function getUnitSystem(): UnitSystem {
+        const stable = stables.store.getState().current?.repository.getStable();
+        return preferences.getState().unitSystem ?? stable?.units ?? 'metric';
+    }
 
     stables.start();
     startCues(services, recorder, () => {
-        const { areCalloutsEnabled, calloutMinSpeedMs, unitSystem } = preferences.getState();
-        const stable = stables.store.getState().current?.repository.getStable();
-        return {
-            areCalloutsEnabled,
-            calloutMinSpeedMs,
-            units: unitSystem ?? stable?.units ?? 'metric',
-        };
+        const { areCalloutsEnabled, calloutMinSpeedMs } = preferences.getState();
+        return { areCalloutsEnabled, calloutMinSpeedMs, units: getUnitSystem() };
     });
+    startLivePublisher(liveDependencies, recorder);
+    startWatchBridge({ services, recorder, sensorManager, getUnitSystem });
     recorder.restore();
 
-    return { services, api, queryClient, preferences, account, stables, sensorManager, recorder };
+    return {
+        services,
+        api,
+        queryClient,
+        preferences,
+        account,
+        stables,
+        sensorManager,
+        recorder,
+        liveViewer,
+    };
 }
 
 function createQueryClient({ network }: Services, account: Account): QueryClient {

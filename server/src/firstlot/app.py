@@ -15,6 +15,7 @@ from firstlot.kit.error_handlers import register_error_handlers
 from firstlot.kit.events import EventBus
 from firstlot.kit.logs import RequestLogMiddleware
 from firstlot.kit.request_body import RequestBodyMiddleware
+from firstlot.live.server import LiveServer
 from firstlot.mail.service import SEND_MAIL_JOB, send_mail
 from firstlot.rate_limits.service import RateLimitStore
 from firstlot.services import Services
@@ -38,11 +39,13 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     )
     event_bus = EventBus()
     event_bus.subscribe(JobEnqueued, job_runner.run_enqueued_job)
+    live_server = LiveServer(settings, pool, event_bus)
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
         polling = asyncio.create_task(job_runner.poll_jobs())
-        yield
+        async with live_server.run():
+            yield
         polling.cancel()
         with suppress(asyncio.CancelledError):
             await polling
@@ -58,6 +61,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.rate_limit_store = rate_limit_store
     app.state.job_runner = job_runner
     app.state.event_bus = event_bus
+    live_server.add_route(app)
     register_error_handlers(app)
     app.add_middleware(RequestBodyMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=RESPONSE_COMPRESSION_LEVEL)

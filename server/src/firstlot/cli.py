@@ -15,6 +15,7 @@ from firstlot.access import lock_stable
 from firstlot.api import create_api
 from firstlot.kit.codes import generate_id
 from firstlot.kit.database import create_database_engine
+from firstlot.live.openapi import add_live_schemas
 from firstlot.models import Membership, Stable, User
 from firstlot.plans.schemas import PlanId, PlanStatus
 from firstlot.plans.service import set_plan
@@ -32,7 +33,8 @@ def _begin_transaction() -> Iterator[Session]:
 
 
 def _write_openapi(arguments: argparse.Namespace) -> None:
-    arguments.output.write_text(json.dumps(create_api().openapi(), indent=2) + "\n")
+    document = add_live_schemas(create_api().openapi())
+    arguments.output.write_text(json.dumps(document, indent=2) + "\n")
 
 
 def _list_stables(arguments: argparse.Namespace) -> None:

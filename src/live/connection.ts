@@ -1,0 +1,59 @@
+import type { Services } from '@/services';
+import type { CancelTimer } from '@/services/clock/types';
+
+import type { LiveAuth, LiveSocket } from './messages';
+
+export const REFUSAL_RETRY_DELAY_MS = 10_000;
+
+export interface LiveDependencies {
+    services: Pick<Services, 'clock' | 'network' | 'realtime'>;
+    getToken: () => Promise<string | null>;
+}
+
+export interface LiveConnection {
+    socket: LiveSocket;
+    close(): void;
+}
+
+/** Keeps a socket connected whenever the phone is online, until `close()` is called. */
+export function openConnection(
+    { services: { clock, network, realtime }, getToken }: LiveDependencies,
+    stableId: string,
+    mode: LiveAuth['mode'],
+): LiveConnection {
+    const socket: LiveSocket = realtime.createSocket(async (): Promise<LiveAuth> => ({
+        token: (await getToken()) ?? '',
+        stableId,
+        mode,
+    }));
+    let cancelRetry: CancelTimer | undefined;
+
+    function applyOnlineState(isOnline: boolean): void {
+        cancelRetry?.();
+        if (isOnline) socket.connect();
+        else socket.disconnect();
+    }
+
+    // Socket.IO reconnects by itself, except after a refusal, which an outage can also cause.
+    function scheduleRetry(): void {
+        cancelRetry?.();
+        cancelRetry = clock.setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
+    }
+
+    socket.on('connect_error', () => {
+        if (!socket.active) scheduleRetry();
+    });
+    socket.on('disconnect', (reason) => {
+        if (reason === 'io server disconnect') scheduleRetry();
+    });
+    const unsubscribe = network.onOnlineChange(applyOnlineState);
+    applyOnlineState(network.isOnline());
+
+    return {
+        socket,
+        close: () => {
+            unsubscribe();
+            applyOnlineState(false);
+        },
+    };
+}
