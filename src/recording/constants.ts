@@ -1,7 +1,7 @@
 /** A shorter session is aborted and not uploaded. */
 export const MIN_SESSION_DURATION_MS = 60_000;
 
-/** The longest time from Start to Stop that the server accepts. */
+/** A session ends by itself at this length, which keeps its upload within the server's limits. */
 export const MAX_SESSION_DURATION_MS = 6 * 60 * 60_000;
 
 /** After a relaunch, a live session resumes when its last sample is younger than this. */

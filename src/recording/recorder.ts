@@ -70,6 +70,7 @@ export function createRecorder(options: RecorderOptions): Recorder {
         onHeartRate(sensor, bpm) {
             session?.addHeartRate(sensor, bpm);
             liveStore.setState(inputs.getGirthReading());
+            updateState({ lostSensors: session?.getLostSensors() ?? [] });
         },
         onMotion: (sensor, block) => session?.addMotion(sensor, block),
         onFixes: (fixes) => session?.addFixes(fixes),
