@@ -1,5 +1,3 @@
-import { nanoid } from 'nanoid/non-secure';
-
 import type { BillingService, Entitlement, PlanId, PlanOffer } from '@/services/billing/types';
 
 import type { SettingsStore } from './settings';
@@ -14,7 +12,7 @@ const OFFERS: PlanOffer[] = [
 
 /** The receipt has the format that the verifier in `server/dev` accepts. */
 export function createEntitlement(plan: PlanId, status: Entitlement['status']): Entitlement {
-    return { plan, status, receipt: `fake:${plan}:${status}:${nanoid()}` };
+    return { plan, status, receipt: `fake:${plan}:${status}` };
 }
 
 export function createFakeBilling(settings: SettingsStore): BillingService {

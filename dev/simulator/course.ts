@@ -1,10 +1,13 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
 
-import { getDestination, interpolateCoordinate } from '@/metrics/geo';
+import { applyOffset, getDestination, interpolateCoordinate } from '@/metrics/geo';
 import type { Coordinate } from '@/metrics/types';
-
-/** The share of an oval's length that its two straights take. */
-const OVAL_STRAIGHT_SHARE = 0.5;
+import {
+    createStadium,
+    getStadiumPoint,
+    rotateOffset,
+    type TemplateOutline,
+} from '@/tracks/outline';
 
 /** Maps the distance that the horse has run to its true position. */
 export type Course = (distanceM: number) => Coordinate;
@@ -13,29 +16,21 @@ export interface Waypoint extends Coordinate {
     distanceM: number;
 }
 
-export function createStraightCourse(start: Coordinate, headingDeg: number): Course {
-    return (distanceM) => getDestination(start, headingDeg, distanceM);
+/** A track with a bundled outline, centred on `lat` and `lon`. */
+export interface TemplateTrack extends Coordinate {
+    outline: TemplateOutline;
 }
 
-/** Runs anticlockwise, from the beginning of the straight that points along `headingDeg`. */
-export function createOvalCourse(center: Coordinate, lengthM: number, headingDeg: number): Course {
-    const halfLapM = lengthM / 2;
-    const straightM = halfLapM * OVAL_STRAIGHT_SHARE;
-    const radiusM = (halfLapM - straightM) / Math.PI;
-
+/** Laps an oval anticlockwise, or runs from one end of a straight and on past the other. */
+export function createTrackCourse(track: TemplateTrack): Course {
+    const { kind, lengthM, headingDeg } = track.outline;
+    if (kind === 'straight') {
+        return (distanceM) => getDestination(track, headingDeg, distanceM - lengthM / 2);
+    }
+    const stadium = createStadium(track.outline);
     return (distanceM) => {
-        // The second half of a lap is the first half, rotated by 180 degrees.
-        const halfLapHeadingDeg = headingDeg + 180 * Math.floor(distanceM / halfLapM);
-        const progressM = distanceM % halfLapM;
-        const turnAngle = Math.max(0, progressM - straightM) / radiusM;
-        const forwardM =
-            Math.min(progressM, straightM) - straightM / 2 + radiusM * Math.sin(turnAngle);
-        const centerLinePoint = getDestination(center, halfLapHeadingDeg, forwardM);
-        return getDestination(
-            centerLinePoint,
-            halfLapHeadingDeg + 90,
-            radiusM * Math.cos(turnAngle),
-        );
+        const offset = getStadiumPoint(stadium, (distanceM / lengthM) % 1);
+        return applyOffset(track, rotateOffset(offset, (headingDeg * Math.PI) / 180));
     };
 }
 
@@ -46,10 +41,15 @@ export function createRecordedCourse(waypoints: Waypoint[]): Course {
         const index = Math.min(Math.max(insertionIndex, 1), waypoints.length - 1);
         const from = waypoints[index - 1];
         const to = waypoints[index];
-        const fraction = (distanceM - from.distanceM) / (to.distanceM - from.distanceM);
-        return interpolateCoordinate(from, to, fraction);
+        const ratio = (distanceM - from.distanceM) / (to.distanceM - from.distanceM);
+        return interpolateCoordinate(from, to, ratio);
     };
 }
 
-export const HOME_TRACK = { lat: -33.9, lon: 151.23, lengthM: 1800, headingDeg: 70 };
-export const HOME_COURSE = createOvalCourse(HOME_TRACK, HOME_TRACK.lengthM, HOME_TRACK.headingDeg);
+/** Where the simulated horses work, unless they are given another course. */
+export const HOME_TRACK: TemplateTrack = {
+    lat: -33.9,
+    lon: 151.23,
+    outline: { kind: 'oval', lengthM: 1800, headingDeg: 70 },
+};
+export const HOME_COURSE = createTrackCourse(HOME_TRACK);

@@ -1,7 +1,6 @@
 import { applyOffset } from '@/metrics/geo';
-import type { LocationSample } from '@/metrics/types';
+import type { Coordinate, LocationSample } from '@/metrics/types';
 
-import type { Horse } from './horse';
 import type { Random } from './random';
 
 const FIX_PERIOD_MS = 1000;
@@ -14,6 +13,12 @@ const NOISE = {
 
 export type GpsSignal = 'good' | 'poor' | 'lost';
 
+/** What the receiver travels with: a simulated horse, or a real runner's trace. */
+interface Carrier {
+    getPosition(timeMs: number): Coordinate;
+    getState(timeMs: number): { speedMs: number };
+}
+
 /** A phone's receiver: one fix a second, with drift, white noise and noisy Doppler speed. */
 export class GpsReceiver {
     signal: GpsSignal = 'good';
@@ -22,7 +27,7 @@ export class GpsReceiver {
     private drift: { east: number; north: number };
 
     constructor(
-        private readonly horse: Horse,
+        private readonly carrier: Carrier,
         private readonly random: Random,
         startTimeMs = 0,
     ) {
@@ -47,7 +52,7 @@ export class GpsReceiver {
             east: random.drawNormal(this.drift.east * DRIFT_RETENTION, innovation),
             north: random.drawNormal(this.drift.north * DRIFT_RETENTION, innovation),
         };
-        const { lat, lon } = applyOffset(this.horse.getPosition(timeMs), {
+        const { lat, lon } = applyOffset(this.carrier.getPosition(timeMs), {
             eastM: random.drawNormal(this.drift.east * noise.driftM, noise.whiteM),
             northM: random.drawNormal(this.drift.north * noise.driftM, noise.whiteM),
         });
@@ -57,7 +62,7 @@ export class GpsReceiver {
             lon,
             speedMs: Math.max(
                 0,
-                random.drawNormal(this.horse.getState(timeMs).speedMs, noise.speedMs),
+                random.drawNormal(this.carrier.getState(timeMs).speedMs, noise.speedMs),
             ),
             accuracyM: noise.accuracyM * random.drawUniform(0.8, 1.3),
         };
