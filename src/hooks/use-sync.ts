@@ -4,6 +4,7 @@ import { useRuntime, useServices } from '@/runtime/runtime-provider';
 import type { WritableResource } from '@/sync/outbox-entry';
 import type { SyncState } from '@/sync/sync-engine';
 
+import { useOutboxEntryCount } from './use-outbox-entries';
 import { subscribeToNothing, useRepositorySelector, useStableContext } from './use-stable-context';
 
 export type PendingState = 'pending' | 'refused';
@@ -11,7 +12,7 @@ export type PendingState = 'pending' | 'refused';
 export interface SyncStatus extends SyncState {
     /** Epoch milliseconds. */
     lastSyncedAt: number | null;
-    /** Excludes the refused changes. */
+    /** Counts the changes in all the user's stables, without the refused ones. */
     pendingCount: number;
     refusedCount: number;
 }
@@ -37,13 +38,13 @@ export function useSyncStatus(): SyncStatus {
         store?.subscribe ?? subscribeToNothing,
         () => store?.getState() ?? IDLE_STATE,
     );
-    const entries = useRepositorySelector(({ outbox }) => outbox.list(), null) ?? [];
-    const refusedCount = entries.filter(({ refusal }) => refusal !== null).length;
+    const pendingCount = useOutboxEntryCount(({ refusal }) => refusal === null);
+    const refusedCount = useOutboxEntryCount(({ refusal }) => refusal !== null);
     const lastSyncedAt = useRepositorySelector(
         (repository) => repository.getServerRecords().getMetadata().lastSyncedAtMs,
         null,
     );
-    return { ...state, lastSyncedAt, pendingCount: entries.length - refusedCount, refusedCount };
+    return { ...state, lastSyncedAt, pendingCount, refusedCount };
 }
 
 /** Syncs all of the user's stables. The promise never rejects: `useSyncStatus` has the failure. */

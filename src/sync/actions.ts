@@ -15,7 +15,13 @@ import type {
 import type { SessionAnalysis, TimeRange } from '@/metrics/types';
 import type { Services } from '@/services';
 
-import type { ChangeTypes, WritableRecord, WritableResource } from './outbox-entry';
+import {
+    type ChangeTypes,
+    isPendingRecording,
+    type OutboxEntry,
+    type WritableRecord,
+    type WritableResource,
+} from './outbox-entry';
 import type { Repository } from './repository';
 
 type SessionEdits = Omit<ChangeTypes['sessions'], 'riderId' | 'trim' | 'metrics' | 'breakdown'>;
@@ -52,6 +58,10 @@ export interface StableActions {
     deleteSession(id: string): void;
     /** Replaces the horse's reading of that date. */
     saveHrvReading(input: HrvReadingInput): string;
+    /** Sends a refused entry again. */
+    retryEntry(entry: OutboxEntry): void;
+    /** Drops a refused entry, so that the server's record shows again. Throws for a recording. */
+    discardEntry(entry: OutboxEntry): void;
 }
 
 interface StableActionsOptions {
@@ -179,6 +189,18 @@ export function createStableActions(options: StableActionsOptions): StableAction
         deleteSession: (id) => deleteRecord('sessions', id),
 
         saveHrvReading: (input) => createRecord('hrvReadings', input, { meanHr: null }),
+
+        retryEntry(entry) {
+            repository.outbox.put({ ...entry, refusal: null });
+            onEnqueue();
+        },
+        discardEntry(entry) {
+            if (isPendingRecording(entry)) {
+                throw new Error(`Session ${entry.recordId} is a recording: use deleteSession`);
+            }
+            repository.outbox.remove(entry);
+            onEnqueue();
+        },
     };
 }
 

@@ -1,1 +1,30 @@
-export const setup = {} as const;
+export const setup = {
+    title: 'Set up your stable',
+    subtitle: 'You can change all of this later.',
+    name: 'Stable name',
+    nameRequired: 'Enter your stable’s name.',
+    country: 'Country',
+    units: 'Units',
+    unitsHint: { metric: 'Metres and km/h.', imperial: 'Furlongs and mph.' },
+    trackName: 'Your usual track',
+    defaultTrackName: 'Main track',
+    trackNameRequired: 'Enter the track’s name.',
+    surface: 'Surface',
+    submit: 'Create stable',
+    invite: { title: 'I have an invite code', subtitle: 'Join as a rider or an owner' },
+    accountMenu: 'Your account',
+    accountSettings: 'Account settings',
+    leftStable: {
+        title: 'You are no longer in your stable',
+        message: 'Ask the trainer for a new invite, or set up a stable of your own.',
+        pendingAction: 'See what has not synced',
+    },
+    join: {
+        title: 'Join a stable',
+        subtitle: 'Enter the code from your trainer’s invite e-mail.',
+        code: 'Invite code',
+        codeHint: 'No code, or has it expired? Ask your trainer to send the invite again.',
+        submit: 'Join stable',
+        setUpInstead: 'Set up my own stable instead',
+    },
+} as const;
