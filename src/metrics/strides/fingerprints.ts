@@ -11,6 +11,8 @@ import {
     type SymmetryAssessment,
 } from '@/metrics/types';
 
+import { getMedianContactMs } from './median-contact';
+
 const MAX_RING_COUNT = 6;
 const MIN_RING_STRIDE_COUNT = 5;
 /** A larger group is sampled evenly, which bounds the time from Stop to Summary. */
@@ -47,7 +49,7 @@ export function buildFingerprint(strides: StrideEvent[]): LimbFingerprint {
         Math.round((ringIndex * strides.length) / ringCount);
     return {
         limb: strides[0].limb,
-        contactMs: round(median(strides.map((stride) => stride.contactMs)), 2),
+        contactMs: round(getMedianContactMs(strides.map((stride) => stride.contactMs)), 2),
         peakLoadG: round(median(strides.map((stride) => stride.peakLoadG)), 3),
         isSaturated: isLoadSaturated(strides),
         rings: times(ringCount, (ringIndex) =>

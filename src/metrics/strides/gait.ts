@@ -1,4 +1,4 @@
-import { LIMBS, type Gait, type Limb } from '@/metrics/types';
+import type { Gait } from '@/metrics/types';
 
 export type Lead = 'left' | 'right';
 
@@ -8,50 +8,40 @@ export interface GaitClassification {
     lead: Lead | null;
 }
 
-/** One hoof-on time per observed limb, all from the same or adjacent strides. */
-export type Footfalls = Partial<Record<Limb, number>>;
+/** Hoof-on times of LF, RF, LH and RH from the same or adjacent strides; `null` if unobserved. */
+export type Footfalls = readonly (number | null)[];
 
 interface GaitPattern extends GaitClassification {
     periodMs: number;
-    /** Hoof-on of each limb as a fraction of the stride. */
-    phases: Record<Limb, number>;
+    /** Hoof-on of LF, RF, LH and RH as fractions of the stride. */
+    phases: number[];
 }
 
 const GAIT_PATTERNS: GaitPattern[] = [
-    { gait: 'walk', lead: null, periodMs: 1200, phases: { LH: 0, LF: 0.25, RH: 0.5, RF: 0.75 } },
-    { gait: 'trot', lead: null, periodMs: 730, phases: { LF: 0, RH: 0, RF: 0.5, LH: 0.5 } },
-    { gait: 'canter', lead: 'left', periodMs: 560, phases: { RH: 0, LH: 0.22, RF: 0.24, LF: 0.5 } },
-    {
-        gait: 'canter',
-        lead: 'right',
-        periodMs: 560,
-        phases: { LH: 0, RH: 0.22, LF: 0.24, RF: 0.5 },
-    },
-    { gait: 'gallop', lead: 'left', periodMs: 440, phases: { RH: 0, LH: 0.16, RF: 0.32, LF: 0.5 } },
-    {
-        gait: 'gallop',
-        lead: 'right',
-        periodMs: 440,
-        phases: { LH: 0, RH: 0.16, LF: 0.32, RF: 0.5 },
-    },
+    { gait: 'walk', lead: null, periodMs: 1200, phases: [0.25, 0.75, 0, 0.5] },
+    { gait: 'trot', lead: null, periodMs: 730, phases: [0, 0.5, 0.5, 0] },
+    { gait: 'canter', lead: 'left', periodMs: 560, phases: [0.5, 0.24, 0.22, 0] },
+    { gait: 'canter', lead: 'right', periodMs: 560, phases: [0.24, 0.5, 0, 0.22] },
+    { gait: 'gallop', lead: 'left', periodMs: 440, phases: [0.5, 0.32, 0.16, 0] },
+    { gait: 'gallop', lead: 'right', periodMs: 440, phases: [0.32, 0.5, 0, 0.16] },
 ];
 
-/** Standard deviation of a limb's phase within one gait, as a fraction of the stride. */
-const PHASE_DEVIATION = 0.06;
-/** Standard deviation of the logarithm of the stride period within one gait. */
-const LOG_PERIOD_DEVIATION = 0.12;
+/** Variance of a limb's phase within one gait. */
+const PHASE_VARIANCE = 0.06 ** 2;
+/** Variance of the logarithm of the stride period within one gait. */
+const LOG_PERIOD_VARIANCE = 0.12 ** 2;
 /** Squared standard deviations from the nearest pattern beyond which the gait is unknown. */
 const MAX_PATTERN_DISTANCE = 25;
 
-function getPatternDistance(pattern: GaitPattern, periodMs: number, footfalls: Footfalls): number {
+function getPhaseDistance({ phases }: GaitPattern, periodMs: number, footfalls: Footfalls): number {
     let referencePhase: number | null = null;
     let errorSum = 0;
     let squaredErrorSum = 0;
     let limbCount = 0;
-    for (const limb of LIMBS) {
-        const timeMs = footfalls[limb];
-        if (timeMs === undefined) continue;
-        const phase = timeMs / periodMs - pattern.phases[limb];
+    for (let index = 0; index < phases.length; index++) {
+        const timeMs = footfalls[index];
+        if (timeMs === null) continue;
+        const phase = timeMs / periodMs - phases[index];
         referencePhase ??= phase;
         const error = phase - referencePhase - Math.round(phase - referencePhase);
         errorSum += error;
@@ -59,8 +49,7 @@ function getPatternDistance(pattern: GaitPattern, periodMs: number, footfalls: F
         limbCount += 1;
     }
     // The stride has no fixed origin, so only the errors around their mean count.
-    const phaseDistance = (squaredErrorSum - errorSum ** 2 / limbCount) / PHASE_DEVIATION ** 2;
-    return phaseDistance + (Math.log(periodMs / pattern.periodMs) / LOG_PERIOD_DEVIATION) ** 2;
+    return (squaredErrorSum - (errorSum * errorSum) / limbCount) / PHASE_VARIANCE;
 }
 
 /**
@@ -71,14 +60,17 @@ export function classifyGait(periodMs: number, footfalls: Footfalls): GaitClassi
     let nearest: GaitPattern | null = null;
     let nearestDistance = MAX_PATTERN_DISTANCE;
     for (const pattern of GAIT_PATTERNS) {
-        const distance = getPatternDistance(pattern, periodMs, footfalls);
+        const periodError = Math.log(periodMs / pattern.periodMs);
+        const periodDistance = (periodError * periodError) / LOG_PERIOD_VARIANCE;
+        if (periodDistance >= nearestDistance) continue;
+        const distance = periodDistance + getPhaseDistance(pattern, periodMs, footfalls);
         if (distance < nearestDistance) {
             nearest = pattern;
             nearestDistance = distance;
         }
     }
     if (nearest === null) return null;
-    const hasForePair = footfalls.LF !== undefined && footfalls.RF !== undefined;
-    const hasHindPair = footfalls.LH !== undefined && footfalls.RH !== undefined;
+    const hasForePair = footfalls[0] !== null && footfalls[1] !== null;
+    const hasHindPair = footfalls[2] !== null && footfalls[3] !== null;
     return { gait: nearest.gait, lead: hasForePair || hasHindPair ? nearest.lead : null };
 }

@@ -1,9 +1,7 @@
 import type { MotionBlock } from './motion-block';
 
 /** Holds the longest stance at the highest sample rate. A power of two. */
-const CAPACITY = 4096;
-/** Maps a sample's index to its position in the ring buffers. */
-export const INDEX_MASK = CAPACITY - 1;
+export const SIGNAL_CAPACITY = 4096;
 
 /** Differences span this time, so that they measure the same thing at every sample rate. */
 const DIFFERENCE_LAG_MS = 10;
@@ -13,6 +11,8 @@ const MIN_MOVING_RATE_DEG_PER_S = 30;
 const MIN_CALIBRATION_ROTATION_DEG = 250;
 /** About 20 strides, so that the estimate follows a guard that turns on the limb. */
 const CALIBRATION_MEMORY_DEG = 4000;
+/** Weight of squared acceleration beside shock. It decides when soft footing damps the impact. */
+const LOAD_WEIGHT = 0.004;
 /** The direction reverses only on evidence that is stronger by this ratio. */
 const DIRECTION_HYSTERESIS_RATIO = 1.2;
 
@@ -20,16 +20,18 @@ const DIRECTION_HYSTERESIS_RATIO = 1.2;
  * The last seconds of one limb's motion, independent of how the sensor is mounted.
  *
  * The limb rotates mostly about one axis, which power iteration finds from the gyroscope. Of the
- * two directions about it, the backward one contains the hoof impact.
+ * two directions about it, the backward one contains the hoof impact and the load.
  */
 export class LimbSignal {
+    /** `index & mask` is a sample's position in the ring buffers. */
+    readonly mask = SIGNAL_CAPACITY - 1;
     /** Rotation rate in the sagittal plane in deg/s; positive when the limb swings forward. */
-    readonly rate = new Float32Array(CAPACITY);
+    readonly rate = new Float32Array(SIGNAL_CAPACITY);
     /** Squared second difference of the acceleration vector, in (m/s²)². */
-    readonly shock = new Float32Array(CAPACITY);
-    readonly accelerationX = new Float32Array(CAPACITY);
-    readonly accelerationY = new Float32Array(CAPACITY);
-    readonly accelerationZ = new Float32Array(CAPACITY);
+    readonly shock = new Float32Array(SIGNAL_CAPACITY);
+    readonly accelerationX = new Float32Array(SIGNAL_CAPACITY);
+    readonly accelerationY = new Float32Array(SIGNAL_CAPACITY);
+    readonly accelerationZ = new Float32Array(SIGNAL_CAPACITY);
     /** The samples from `startIndex` up to `endIndex` are consecutive and calibrated. */
     startIndex = 0;
     endIndex = 0;
@@ -56,7 +58,7 @@ export class LimbSignal {
     }
 
     private appendRate(values: Float32Array, blockIndex: number): void {
-        const { axis, rate, endIndex } = this;
+        const { axis, rate, endIndex, mask } = this;
         let { x: sumX, y: sumY, z: sumZ } = axis;
         const norm = Math.sqrt(sumX * sumX + sumY * sumY + sumZ * sumZ);
         const unitX = sumX / norm;
@@ -67,7 +69,7 @@ export class LimbSignal {
             const y = values[offset + 1];
             const z = values[offset + 2];
             const projection = x * unitX + y * unitY + z * unitZ;
-            rate[index & INDEX_MASK] = projection;
+            rate[index & mask] = projection;
             sumX += projection * x;
             sumY += projection * y;
             sumZ += projection * z;
@@ -78,12 +80,12 @@ export class LimbSignal {
     }
 
     private appendAcceleration(values: Float32Array, blockIndex: number): void {
-        const { accelerationX, accelerationY, accelerationZ, shock, lag, endIndex } = this;
+        const { accelerationX, accelerationY, accelerationZ, shock, lag, endIndex, mask } = this;
         const firstShockIndex = this.startIndex + 2 * lag;
         for (let index = blockIndex, offset = 0; index < endIndex; index++, offset += 3) {
-            const current = index & INDEX_MASK;
-            const previous = (index - lag) & INDEX_MASK;
-            const earliest = (previous - lag) & INDEX_MASK;
+            const current = index & mask;
+            const previous = (index - lag) & mask;
+            const earliest = (previous - lag) & mask;
             const x = (accelerationX[current] = values[offset]);
             const y = (accelerationY[current] = values[offset + 1]);
             const z = (accelerationZ[current] = values[offset + 2]);
@@ -96,17 +98,22 @@ export class LimbSignal {
     }
 
     private updateDirection(blockIndex: number): void {
-        const { axis, forward, backward, rate, shock, endIndex } = this;
+        const { axis, forward, backward, rate, shock, endIndex, mask } = this;
+        const { accelerationX, accelerationY, accelerationZ } = this;
         const samplePeriodS = this.samplePeriodMs / 1000;
         let blockRotationDeg = 0;
         for (let index = blockIndex; index < endIndex; index++) {
-            const value = rate[index & INDEX_MASK];
+            const position = index & mask;
+            const value = rate[position];
             const magnitude = value < 0 ? -value : value;
             if (magnitude < MIN_MOVING_RATE_DEG_PER_S) continue;
             const evidence = value < 0 ? backward : forward;
             const rotationDeg = magnitude * samplePeriodS;
             evidence.rotationDeg += rotationDeg;
-            evidence.shock += shock[index & INDEX_MASK];
+            const x = accelerationX[position];
+            const y = accelerationY[position];
+            const z = accelerationZ[position];
+            evidence.shock += shock[position] + LOAD_WEIGHT * (x * x + y * y + z * z);
             blockRotationDeg += rotationDeg;
         }
 

@@ -1,7 +1,7 @@
 import { LIMBS, type Gait, type Limb, type LimbPair } from '@/metrics/types';
 
-import { classifyGait, type Footfalls } from './gait';
-import { mapLimbs, PAIR_LIMBS } from './limbs';
+import { classifyGait } from './gait';
+import { PAIR_LIMBS } from './limbs';
 import { getStridePeriodMs, type Contact } from './stride-rate';
 
 /** A left contact and the right contact that follows it within one stride period. */
@@ -63,17 +63,13 @@ export function classifyStrides<Event extends Contact>(
     contactsByLimb: Record<Limb, readonly Event[]>,
     pair: LimbPair,
 ): ClassifiedStride<Event>[] {
-    const nextIndexes = mapLimbs(() => 0);
+    const cursors = LIMBS.map((limb) => ({ contacts: contactsByLimb[limb], index: 0 }));
     return pairStrides(contactsByLimb, pair).map(({ left, right, periodMs }) => {
-        const footfalls: Footfalls = {};
-        for (const limb of LIMBS) {
-            const contacts = contactsByLimb[limb];
-            const index = findNextIndex(contacts, left.timeMs, nextIndexes[limb]);
-            nextIndexes[limb] = index;
-            if (index < contacts.length && contacts[index].timeMs - left.timeMs < periodMs) {
-                footfalls[limb] = contacts[index].timeMs;
-            }
-        }
+        const footfalls = cursors.map((cursor) => {
+            cursor.index = findNextIndex(cursor.contacts, left.timeMs, cursor.index);
+            const timeMs = cursor.contacts[cursor.index]?.timeMs ?? Infinity;
+            return timeMs - left.timeMs < periodMs ? timeMs : null;
+        });
         return { left, right, periodMs, gait: classifyGait(periodMs, footfalls)?.gait ?? null };
     });
 }

@@ -1,6 +1,6 @@
 import type { StrideEvent } from '@/metrics/types';
 
-import { INDEX_MASK, type LimbSignal } from './limb-signal';
+import { SIGNAL_CAPACITY, type LimbSignal } from './limb-signal';
 import type { Stance } from './stance';
 
 const GRAVITY_MS2 = 9.80665;
@@ -14,14 +14,14 @@ const LAST_PEAK_POINT = 12;
 const CLIPPING_FRACTION = 0.99;
 
 /** Running sums of the stance's acceleration, so that each average takes one subtraction. */
-const sumsX = new Float64Array(INDEX_MASK + 1);
-const sumsY = new Float64Array(INDEX_MASK + 1);
-const sumsZ = new Float64Array(INDEX_MASK + 1);
+const sumsX = new Float64Array(SIGNAL_CAPACITY);
+const sumsY = new Float64Array(SIGNAL_CAPACITY);
+const sumsZ = new Float64Array(SIGNAL_CAPACITY);
 
 function accumulateAcceleration(signal: LimbSignal, startIndex: number, sampleCount: number): void {
-    const { accelerationX, accelerationY, accelerationZ } = signal;
+    const { accelerationX, accelerationY, accelerationZ, mask } = signal;
     for (let offset = 0; offset < sampleCount; offset++) {
-        const position = (startIndex + offset) & INDEX_MASK;
+        const position = (startIndex + offset) & mask;
         sumsX[offset + 1] = sumsX[offset] + accelerationX[position];
         sumsY[offset + 1] = sumsY[offset] + accelerationY[position];
         sumsZ[offset + 1] = sumsZ[offset] + accelerationZ[position];
@@ -29,16 +29,16 @@ function accumulateAcceleration(signal: LimbSignal, startIndex: number, sampleCo
 }
 
 function hasClipped(
-    { accelerationX, accelerationY, accelerationZ }: LimbSignal,
+    { accelerationX, accelerationY, accelerationZ, mask }: LimbSignal,
     startIndex: number,
     endIndex: number,
     rangeG: number,
 ): boolean {
     const squaredLimit = (CLIPPING_FRACTION * rangeG * GRAVITY_MS2) ** 2;
     for (let index = startIndex; index < endIndex; index++) {
-        const x = accelerationX[index & INDEX_MASK];
-        const y = accelerationY[index & INDEX_MASK];
-        const z = accelerationZ[index & INDEX_MASK];
+        const x = accelerationX[index & mask];
+        const y = accelerationY[index & mask];
+        const z = accelerationZ[index & mask];
         if (x * x > squaredLimit || y * y > squaredLimit || z * z > squaredLimit) return true;
     }
     return false;

@@ -1,4 +1,4 @@
-import { INDEX_MASK, type LimbSignal } from './limb-signal';
+import { SIGNAL_CAPACITY, type LimbSignal } from './limb-signal';
 
 /** Fractional sample indexes. */
 export interface Stance {
@@ -17,6 +17,8 @@ const ONSET_FRACTION = 0.25;
 /** Noise levels, which keep one silent instrument from cancelling the other. */
 const SQUARED_RATE_NOISE = 20 ** 2;
 const SHOCK_NOISE = 1;
+/** Where no event scores above this, the nearest reversal of rotation is used instead. */
+const MIN_EVENT_SCORE = 10 * SQUARED_RATE_NOISE * SHOCK_NOISE;
 
 /** Returns how many samples `findStance` reads on each side of its range. */
 export function getStanceMargin({ lag }: LimbSignal): number {
@@ -24,34 +26,52 @@ export function getStanceMargin({ lag }: LimbSignal): number {
 }
 
 /** Returns how far the rate departs from the parabola through its three preceding values. */
-function getRateError({ rate, lag }: LimbSignal, index: number): number {
+function getRateError({ rate, lag, mask }: LimbSignal, index: number): number {
     return Math.abs(
-        rate[index & INDEX_MASK] -
-            3 * (rate[(index - lag) & INDEX_MASK] - rate[(index - 2 * lag) & INDEX_MASK]) -
-            rate[(index - 3 * lag) & INDEX_MASK],
+        rate[index & mask] -
+            3 * (rate[(index - lag) & mask] - rate[(index - 2 * lag) & mask]) -
+            rate[(index - 3 * lag) & mask],
     );
 }
 
-const eventScores = new Float32Array(INDEX_MASK + 1);
+const eventScores = new Float32Array(SIGNAL_CAPACITY);
 
 /** Scores each sample by how abruptly both rotation and acceleration change at it. */
-function scoreEvents({ rate, shock, lag }: LimbSignal, startIndex: number, endIndex: number): void {
+function scoreEvents(
+    { rate, shock, lag, mask }: LimbSignal,
+    startIndex: number,
+    endIndex: number,
+): void {
     for (let index = startIndex; index < endIndex; index++) {
         // `getRateError`, inlined because this loop runs for most samples.
         const error =
-            rate[index & INDEX_MASK] -
-            3 * (rate[(index - lag) & INDEX_MASK] - rate[(index - 2 * lag) & INDEX_MASK]) -
-            rate[(index - 3 * lag) & INDEX_MASK];
-        eventScores[index & INDEX_MASK] =
-            (error * error + SQUARED_RATE_NOISE) * (shock[index & INDEX_MASK] + SHOCK_NOISE);
+            rate[index & mask] -
+            3 * (rate[(index - lag) & mask] - rate[(index - 2 * lag) & mask]) -
+            rate[(index - 3 * lag) & mask];
+        eventScores[index & mask] =
+            (error * error + SQUARED_RATE_NOISE) * (shock[index & mask] + SHOCK_NOISE);
     }
 }
 
-function findPeak(startIndex: number, endIndex: number): { index: number; score: number } {
+/** Raises the scores where the limb stops and resumes rotating forward. */
+function scoreReversals({ rate, mask }: LimbSignal, startIndex: number, endIndex: number): void {
+    let stopIndex = startIndex;
+    while (stopIndex < endIndex && rate[stopIndex & mask] > 0) stopIndex += 1;
+    let resumeIndex = endIndex;
+    while (resumeIndex > stopIndex && rate[(resumeIndex - 1) & mask] > 0) resumeIndex -= 1;
+    eventScores[stopIndex & mask] += MIN_EVENT_SCORE;
+    eventScores[resumeIndex & mask] += MIN_EVENT_SCORE;
+}
+
+function findPeak(
+    { mask }: LimbSignal,
+    startIndex: number,
+    endIndex: number,
+): { index: number; score: number } {
     let peakIndex = startIndex;
     let peakScore = 0;
     for (let index = startIndex; index < endIndex; index++) {
-        const score = eventScores[index & INDEX_MASK];
+        const score = eventScores[index & mask];
         if (score > peakScore) {
             peakIndex = index;
             peakScore = score;
@@ -94,9 +114,10 @@ export function findStance(
     );
     const searchEndIndex = endIndex + RESPONSE_LAG_COUNT * signal.lag;
     scoreEvents(signal, startIndex, searchEndIndex);
-    const strongest = findPeak(startIndex, searchEndIndex);
-    const earlier = findPeak(startIndex, strongest.index - minContactSamples + 1);
-    const later = findPeak(strongest.index + minContactSamples, searchEndIndex);
+    scoreReversals(signal, startIndex, endIndex);
+    const strongest = findPeak(signal, startIndex, searchEndIndex);
+    const earlier = findPeak(signal, startIndex, strongest.index - minContactSamples + 1);
+    const later = findPeak(signal, strongest.index + minContactSamples, searchEndIndex);
     if (earlier.score === 0 && later.score === 0) return null;
 
     const [hoofOn, hoofOff] =

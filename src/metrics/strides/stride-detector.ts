@@ -1,6 +1,6 @@
 import type { Limb, StrideEvent } from '@/metrics/types';
 
-import { INDEX_MASK, LimbSignal } from './limb-signal';
+import { LimbSignal } from './limb-signal';
 import type { MotionBlock } from './motion-block';
 import { findStance, getStanceMargin } from './stance';
 import { measureLoad } from './stance-load';
@@ -63,11 +63,11 @@ export function createStrideDetector(
         addBlock(block) {
             signal.append(block);
             if (block.samplePeriodMs > MAX_SAMPLE_PERIOD_MS) return;
-            const { rate, endIndex } = signal;
+            const { rate, endIndex, mask } = signal;
             const minRateSum = (1000 * MIN_SWING_ANGLE_DEG) / block.samplePeriodMs;
             const margin = getStanceMargin(signal);
             for (let index = endIndex - block.sampleCount; index < endIndex; index++) {
-                const value = rate[index & INDEX_MASK];
+                const value = rate[index & mask];
                 if (value < MIN_SWING_RATE_DEG_PER_S) {
                     if (runRateSum >= minRateSum) {
                         swingEndIndex = index;

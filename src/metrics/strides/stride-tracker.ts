@@ -78,12 +78,10 @@ export function createStrideTracker(): StrideTracker {
     }
 
     function getFootfallsSince(startTimeMs: number): Footfalls {
-        const footfalls: Footfalls = {};
-        for (const limb of LIMBS) {
+        return LIMBS.map((limb) => {
             const timeMs = getLatestTimeMs(contactsByLimb[limb]);
-            if (timeMs >= startTimeMs) footfalls[limb] = timeMs;
-        }
-        return footfalls;
+            return timeMs >= startTimeMs ? timeMs : null;
+        });
     }
 
     return {
@@ -94,12 +92,16 @@ export function createStrideTracker(): StrideTracker {
         },
 
         getLiveMetrics(timeMs, speedMs) {
-            const activeFootfalls = getFootfallsSince(timeMs - STALE_AFTER_MS);
-            const newestTimeMs = Math.max(...Object.values(activeFootfalls));
-            if (newestTimeMs === -Infinity) return NO_METRICS;
+            const activeLimbs = LIMBS.filter(
+                (limb) => timeMs - getLatestTimeMs(contactsByLimb[limb]) <= STALE_AFTER_MS,
+            );
+            if (activeLimbs.length === 0) return NO_METRICS;
+            const newestTimeMs = Math.max(
+                ...activeLimbs.map((limb) => getLatestTimeMs(contactsByLimb[limb])),
+            );
 
             const strideRateHz = getMeanStrideRateHz(
-                LIMBS.flatMap((limb) =>
+                activeLimbs.flatMap((limb) =>
                     getPeriodsSince(contactsByLimb[limb], newestTimeMs - STRIDE_RATE_WINDOW_MS),
                 ),
             );
@@ -111,7 +113,7 @@ export function createStrideTracker(): StrideTracker {
                 getFootfallsSince(newestTimeMs - MAX_FOOTFALL_AGE_STRIDES * periodMs),
             );
             const balancePair = LIMB_PAIRS.find((pair) =>
-                Object.values(PAIR_LIMBS[pair]).every((limb) => limb in activeFootfalls),
+                Object.values(PAIR_LIMBS[pair]).every((limb) => activeLimbs.includes(limb)),
             );
             return {
                 strideRateHz,
