@@ -1,5 +1,4 @@
 import { nanoid } from 'nanoid/non-secure';
-import { io } from 'socket.io-client';
 
 import type { Services } from '@/services';
 import { createDeviceRealtime } from '@/services/realtime/device';
@@ -23,6 +22,7 @@ import {
 } from './outputs';
 import { createKitPeripherals } from './peripherals';
 import { createFakePush, type FakePush } from './push';
+import { createFakeRealtime } from './realtime';
 import { createSettingsStore, type FakeSettings, type SettingsStore } from './settings';
 import { createFakeSecureStorage, createMemoryStorage, limitStorage } from './storage';
 
@@ -79,12 +79,7 @@ export function createFakeServices(options: FakeServicesOptions = {}): FakeServi
         network,
         push: createFakePush(settings, outputLog),
         random: { createId: () => nanoid() },
-        realtime: apiUrl
-            ? createDeviceRealtime(apiUrl)
-            : {
-                  createSocket: () =>
-                      io(PLACEHOLDER_API_URL, { autoConnect: false, forceNew: true }),
-              },
+        realtime: apiUrl ? createDeviceRealtime(apiUrl) : createFakeRealtime(),
         secureStorage: options.secureStorage ?? createFakeSecureStorage(storage),
         sharing: createFakeSharing(outputLog, options.sharing),
         speech: createFakeSpeech(outputLog),

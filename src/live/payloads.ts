@@ -6,8 +6,8 @@ import type { LiveState, RecorderState } from '@/recording/types';
 import type { LivePoint, LiveProgress, LiveReadings } from './messages';
 
 /** The server refuses longer lists; see `live/schemas.py`. */
-export const MAX_TRACE_POINTS = 250;
-export const MAX_SECTIONALS = 30;
+const MAX_TRACE_POINTS = 250;
+const MAX_SECTIONALS = 30;
 /** About one metre. */
 const COORDINATE_DIGITS = 5;
 const TIME_DIGITS = 3;
@@ -23,7 +23,7 @@ function roundPoint(point: LivePoint): LivePoint {
 }
 
 /** Keeps evenly spaced points, counted from the newest. */
-export function downsampleTrace<Point>(trace: readonly Point[]): Point[] {
+function downsampleTrace<Point>(trace: readonly Point[]): Point[] {
     const step = Math.ceil(trace.length / MAX_TRACE_POINTS);
     return trace.filter((_, index) => (trace.length - 1 - index) % step === 0);
 }

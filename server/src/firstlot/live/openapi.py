@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from pydantic import BaseModel
 from pydantic.json_schema import models_json_schema
 
 from firstlot.live.schemas import (
@@ -13,7 +14,7 @@ from firstlot.live.schemas import (
     LiveStop,
 )
 
-PAYLOAD_MODELS = [LiveAuth, LiveStart, LiveMetricsMessage, LiveStop, LiveAck, LiveStateMessage]
+PAYLOAD_MODELS: list[type[BaseModel]] = [LiveAuth, LiveStart, LiveMetricsMessage, LiveStop, LiveAck, LiveStateMessage]
 
 
 def add_live_schemas(document: dict[str, Any]) -> dict[str, Any]:

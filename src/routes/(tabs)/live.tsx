@@ -1,0 +1,3 @@
+import { LiveBoardScreen } from '@/screens/live/live-board-screen';
+
+export default LiveBoardScreen;

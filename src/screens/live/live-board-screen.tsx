@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, RowGroup, SectionHeading, TabScreen } from '@/components';
+import { useSessionsOfDate } from '@/hooks/use-history';
+import { useLiveConnection, useLiveSessionIds } from '@/hooks/use-live-board';
+import { useSyncNow } from '@/hooks/use-sync';
+import { useToday } from '@/hooks/use-today';
+
+import { DisconnectedState } from './components/disconnected-state';
+import { EmptyBoard } from './components/empty-board';
+import { FinishedSessionRow } from './components/finished-session-row';
+import { LiveCard } from './components/live-card';
+import { useSyncAfterSessions } from './use-sync-after-sessions';
+
+export function LiveBoardScreen(): ReactElement {
+    const { t } = useTranslation('live');
+    const status = useLiveConnection();
+    const finishedSessions = useSessionsOfDate(useToday());
+    // A session that was finished without signal can be uploaded before its card expires.
+    const liveSessionIds = useLiveSessionIds().filter(
+        (sessionId) => !finishedSessions.some(({ id }) => id === sessionId),
+    );
+    const syncNow = useSyncNow();
+    useSyncAfterSessions();
+
+    const liveCount = liveSessionIds.length;
+    const hasFinishedSessions = finishedSessions.length > 0;
+
+    return (
+        <TabScreen
+            title={t('title')}
+            right={
+                liveCount > 0 && (
+                    <Badge tone="info" label={t('onTrackCount', { count: liveCount })} />
+                )
+            }
+            onRefresh={syncNow}
+        >
+            {status === 'disconnected' && (
+                <DisconnectedState isCompact={liveCount > 0 || hasFinishedSessions} />
+            )}
+            {status !== 'disconnected' && liveCount === 0 && (
+                <EmptyBoard
+                    isConnecting={status === 'connecting'}
+                    isCompact={hasFinishedSessions}
+                />
+            )}
+            {liveSessionIds.map((sessionId) => (
+                <LiveCard key={sessionId} sessionId={sessionId} />
+            ))}
+            {hasFinishedSessions && (
+                <>
+                    <SectionHeading title={t('earlierToday')} />
+                    <RowGroup>
+                        {[...finishedSessions].reverse().map((session) => (
+                            <FinishedSessionRow key={session.id} session={session} />
+                        ))}
+                    </RowGroup>
+                </>
+            )}
+        </TabScreen>
+    );
+}
