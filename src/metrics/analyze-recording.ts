@@ -120,7 +120,7 @@ function getEffortMetrics(
 function getTraceMetrics(trace: Trace): Partial<SessionMetrics> {
     return {
         distanceM: roundTo(trace[trace.length - 1].distanceM, 1),
-        topSpeedMs: roundTo(getTopSpeedMs(trace, 1, trace.length - 1), 2),
+        topSpeedMs: roundTo(getTopSpeedMs(trace), 2),
         fastWorkDistanceM: roundTo(getFastWorkDistanceM(trace), 1),
         bests: getRollingBests(trace),
     };

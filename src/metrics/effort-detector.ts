@@ -1,3 +1,4 @@
+import { getSustainedSpeedMs } from './speed';
 import { DISTANCE_EPSILON_M, isGapStep, type Trace } from './trace/trace';
 
 const EFFORT_SPEED_MS = 8;
@@ -9,6 +10,8 @@ const MAX_DIP_MS = 5000;
 export interface EffortRange {
     startIndex: number;
     endIndex: number;
+    /** The highest 3 s mean; 0 when gaps leave none. */
+    topSpeedMs: number;
 }
 
 export interface EffortDetector {
@@ -17,6 +20,8 @@ export interface EffortDetector {
     isInEffort(): boolean;
     /** The completed efforts, and the one in progress. */
     getRanges(): EffortRange[];
+    /** The object changes whenever the effort grows. */
+    getLatestRange(): EffortRange | null;
 }
 
 export function createEffortDetector(trace: Trace): EffortDetector {
@@ -32,7 +37,14 @@ export function createEffortDetector(trace: Trace): EffortDetector {
 
     function addStep(index: number): void {
         if (trace[index].speedMs >= EFFORT_SPEED_MS) {
-            current = { startIndex: current?.startIndex ?? index - 1, endIndex: index };
+            current = {
+                startIndex: current?.startIndex ?? index - 1,
+                endIndex: index,
+                topSpeedMs: Math.max(
+                    current?.topSpeedMs ?? 0,
+                    getSustainedSpeedMs(trace, index) ?? 0,
+                ),
+            };
             dipMs = 0;
         } else if (current && !isGapStep(trace, index)) {
             dipMs += trace[index].timeMs - trace[index - 1].timeMs;
@@ -53,6 +65,8 @@ export function createEffortDetector(trace: Trace): EffortDetector {
         },
         isInEffort: () => current !== null && isLongEnough(current),
         getRanges: () => (current && isLongEnough(current) ? [...completed, current] : completed),
+        getLatestRange: () =>
+            current && isLongEnough(current) ? current : (completed.at(-1) ?? null),
     };
 }
 

@@ -1,7 +1,6 @@
 import { type EffortRange, MIN_EFFORT_DISTANCE_M } from './effort-detector';
 import { getCrossingRatio } from './geo';
 import { roundTo } from './rounding';
-import { getTopSpeedMs } from './speed';
 import { getClosingTimes } from './timed-distances';
 import { getDistanceAtTime, isGapStep, type Trace } from './trace/trace';
 import type { Effort, FinishLine } from './types';
@@ -50,7 +49,7 @@ export function measureEffort(
     const start = trace[range.startIndex];
     const end = trace[range.endIndex];
     const meanSpeedMs = ((end.distanceM - start.distanceM) * 1000) / (end.timeMs - start.timeMs);
-    const topSpeedMs = getTopSpeedMs(trace, range.startIndex + 1, range.endIndex) ?? meanSpeedMs;
+    const topSpeedMs = Math.max(range.topSpeedMs, meanSpeedMs);
     const finishTimeMs =
         (finishLine && findLineCrossingMs(trace, range, finishLine)) ??
         findEasingTimeMs(trace, range, topSpeedMs);

@@ -4,7 +4,8 @@ import {
     MAX_HEART_RATE_INTERVAL_MS,
     SECTIONAL_LENGTH_M,
 } from './constants';
-import { createEffortDetector } from './effort-detector';
+import { createEffortDetector, type EffortRange } from './effort-detector';
+import { measureEffort } from './efforts';
 import { createHeartRateSeries } from './heart-rate-series';
 import { findRecoveryOrigin, measureRecovery, type Recovery } from './recovery';
 import { extendSectionals } from './sectionals';
@@ -13,7 +14,13 @@ import { createStrideTracker, type LiveStrideMetrics } from './strides';
 import { createTraceBuilder } from './trace/build-trace';
 import { createDisplayTrace } from './trace/display-trace';
 import type { Trace, TracePoint } from './trace/trace';
-import type { HeartRateSample, LocationSample, Sectional, StrideEvent } from './types';
+import type {
+    HeartRateSample,
+    LocationSample,
+    Sectional,
+    StrideEvent,
+    TimedDistance,
+} from './types';
 
 const MIN_MOVING_SPEED_MS = 0.5;
 
@@ -26,6 +33,8 @@ export interface LiveMetrics extends LiveStrideMetrics {
     sectionals: Sectional[];
     furlongSectionals: Sectional[];
     isInEffort: boolean;
+    /** Of the latest effort, rolling until the horse is eased. They ignore the finish line. */
+    closingTimes: TimedDistance[];
     /** Time since the horse last moved, as far as the trace shows; 0 without GPS. */
     stationaryMs: number;
     /** A bounded subset of the trace, for the map. */
@@ -54,6 +63,8 @@ export function createLiveAnalyzer(): LiveAnalyzer {
     const strideTracker = createStrideTracker();
     let sectionals: Sectional[] = [];
     let furlongSectionals: Sectional[] = [];
+    let closingTimes: TimedDistance[] = [];
+    let measuredRange: EffortRange | null = null;
     let topSpeedMs: number | null = null;
     let lastMovementTimeMs = 0;
     let stopTimeMs: number | null = null;
@@ -86,6 +97,15 @@ export function createLiveAnalyzer(): LiveAnalyzer {
                 : findRecoveryOrigin(series, trace, efforts, stoppedAtMs);
         const startTimesMs = efforts.map(({ startIndex }) => trace[startIndex].timeMs);
         recovery = measureRecovery(series, origin, stoppedAtMs, startTimesMs);
+    }
+
+    function getClosingTimes(): TimedDistance[] {
+        const range = effortDetector.getLatestRange();
+        if (range && range !== measuredRange) {
+            closingTimes = measureEffort(trace, range, null).closingTimes;
+            measuredRange = range;
+        }
+        return closingTimes;
     }
 
     function getSpeedMs(nowMs: number): number | null {
@@ -132,6 +152,7 @@ export function createLiveAnalyzer(): LiveAnalyzer {
                 sectionals,
                 furlongSectionals,
                 isInEffort: stopTimeMs === null && effortDetector.isInEffort(),
+                closingTimes: getClosingTimes(),
                 stationaryMs: (builder.getLastFixTimeMs() ?? 0) - lastMovementTimeMs,
                 trace: displayTrace.getPoints(),
                 recovery,

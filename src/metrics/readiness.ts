@@ -4,7 +4,7 @@ import findLast from 'lodash/findLast';
 import { type Acwr, type AcwrBand, type DailyLoads, getAcwrOnDay, getDailyLoads } from './acwr';
 import { addDays } from './dates';
 import { getComparableRecoveryScore } from './recovery';
-import { getSymmetryFlag } from './strides';
+import { getSymmetryFlag, type SymmetryFlag } from './strides';
 import type { DailyHrv, Limb, WorkloadRow } from './types';
 
 export const READINESS_COMPONENTS = ['hrv', 'load', 'recovery'] as const;
@@ -38,8 +38,8 @@ export interface HrvStatus {
     baselineCount: number;
 }
 
-export interface SymmetryFlag {
-    kind: 'single' | 'consecutive';
+export interface FlaggedSession {
+    kind: SymmetryFlag;
     sessionId: string;
     localDate: string;
     indexPercent: number;
@@ -58,7 +58,7 @@ interface DailyReadiness {
 }
 
 export interface Readiness extends DailyReadiness {
-    symmetryFlag: SymmetryFlag | null;
+    symmetryFlag: FlaggedSession | null;
     isPeaking: boolean;
 }
 
@@ -95,7 +95,7 @@ function findRecoverySession(workload: readonly WorkloadRow[], date: string): Wo
 }
 
 /** The flag of the latest assessed session. `workload` is oldest first. */
-export function findSymmetryFlag(workload: readonly WorkloadRow[]): SymmetryFlag | null {
+export function findSymmetryFlag(workload: readonly WorkloadRow[]): FlaggedSession | null {
     const latest = findLast(workload, (row) => row.symmetryIndex !== null);
     const kind = latest && getSymmetryFlag(workload.map((row) => row.symmetryIndex));
     if (!kind || latest.symmetryIndex === null) {

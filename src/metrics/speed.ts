@@ -20,10 +20,10 @@ export function getSustainedSpeedMs(trace: Trace, index: number): number | null 
     return ((end.distanceM - first.distanceM + partialStepM) * 1000) / TOP_SPEED_WINDOW_MS;
 }
 
-/** The highest 3 s mean that ends at a point from `startIndex` to `endIndex`. */
-export function getTopSpeedMs(trace: Trace, startIndex: number, endIndex: number): number | null {
+/** The highest 3 s mean. */
+export function getTopSpeedMs(trace: Trace): number | null {
     let topSpeedMs: number | null = null;
-    for (let index = startIndex; index <= endIndex; index += 1) {
+    for (let index = 1; index < trace.length; index += 1) {
         const speedMs = getSustainedSpeedMs(trace, index);
         if (speedMs !== null && (topSpeedMs === null || speedMs > topSpeedMs)) {
             topSpeedMs = speedMs;
