@@ -1,15 +1,21 @@
+import round from 'lodash/round';
 import upperFirst from 'lodash/upperFirst';
 
 import { getHorseAge } from '@/metrics/horse-age';
+import type { SessionMetrics } from '@/metrics/types';
 
 import type { common } from './en/common';
 import { i18n } from './i18n';
+import { formatDuration } from './numbers';
+import type { UnitFormat } from './units';
 
 type Vocabulary = typeof common;
 type VocabularyGroup =
     'sex' | 'colour' | 'limb' | 'surface' | 'workType' | 'country' | 'unitSystem';
 type Sex = keyof Vocabulary['sex'];
 
+/** Work over a shorter distance, as on a treadmill, is described by its duration. */
+const MIN_DESCRIBED_DISTANCE_M = 100;
 const INTENSITIES = [1, 2, 3, 4] as const;
 const GOING_SCALES = {
     australia: [
@@ -38,7 +44,7 @@ interface HorseDescription {
     foalYear: number | null;
     foalingHemisphere: 'northern' | 'southern';
     sex: Sex | null;
-    colour?: keyof Vocabulary['colour'] | null;
+    colour?: string | null;
 }
 
 /** Every term of `group` as a form option, in declaration order. */
@@ -70,6 +76,11 @@ export function getGoingOptions(
     return GOING_SCALES[scale].map((value) => ({ value, label: i18n.t(`going.${value}`) }));
 }
 
+/** The server accepts any colour; one outside the vocabulary is shown as stored. */
+function getColourLabel(colour: string): string {
+    return getOptions('colour').find((option) => option.value === colour)?.label ?? colour;
+}
+
 function formatAge(
     { foalYear, foalingHemisphere }: HorseDescription,
     today: string,
@@ -84,7 +95,7 @@ function formatAge(
 export function describeHorse(horse: HorseDescription, today: string): string {
     const words = [
         formatAge(horse, today),
-        horse.colour && i18n.t(`colour.${horse.colour}`),
+        horse.colour && getColourLabel(horse.colour),
         horse.sex && i18n.t(`sex.${horse.sex}`),
     ];
     return upperFirst(words.filter(Boolean).join(' ').toLowerCase());
@@ -103,4 +114,23 @@ export function getInitials(name: string): string {
         .map((word) => Array.from(word)[0] ?? '')
         .join('')
         .toUpperCase();
+}
+
+/** `1000 m gallop`, by the fastest effort when there is one, or `20 min swim` without a distance. */
+export function describeWork(
+    {
+        workType,
+        metrics,
+    }: {
+        workType: keyof Vocabulary['workType'];
+        metrics: Pick<SessionMetrics, 'fastestEffortDistanceM' | 'distanceM' | 'durationMs'>;
+    },
+    format: UnitFormat,
+): string {
+    const distanceM = round(metrics.fastestEffortDistanceM ?? metrics.distanceM ?? 0, -1);
+    const amount =
+        distanceM >= MIN_DESCRIBED_DISTANCE_M
+            ? format.formatDistance(distanceM)
+            : formatDuration(metrics.durationMs);
+    return `${amount} ${i18n.t(`workType.${workType}`).toLowerCase()}`;
 }

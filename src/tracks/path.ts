@@ -1,8 +1,9 @@
 import clamp from 'lodash/clamp';
+import meanBy from 'lodash/meanBy';
 import sortedIndex from 'lodash/sortedIndex';
 import times from 'lodash/times';
 
-import { getDistanceM, interpolateCoordinate } from '@/metrics/geo';
+import { applyOffset, getDistanceM, getOffset, interpolateCoordinate } from '@/metrics/geo';
 import type { Coordinate } from '@/metrics/types';
 
 /** A polyline with the distance from its start to each of its points. */
@@ -52,4 +53,13 @@ export function filterPositioned<Item extends { lat: number | null; lon: number 
     return samples.filter(
         (sample): sample is Item & Coordinate => sample.lat !== null && sample.lon !== null,
     );
+}
+
+/** The mean of the non-empty `points`. */
+export function getCentre(points: Coordinate[]): Coordinate {
+    const offsets = points.map((point) => getOffset(points[0], point));
+    return applyOffset(points[0], {
+        eastM: meanBy(offsets, 'eastM'),
+        northM: meanBy(offsets, 'northM'),
+    });
 }

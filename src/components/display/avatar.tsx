@@ -26,14 +26,15 @@ const styles = StyleSheet.create((theme) => ({
 interface AvatarProps {
     name: string;
     /** A horse's coat. Omitted for people. */
-    colour?: Coat | null;
+    colour?: string | null;
     size?: number;
 }
 
-export function Avatar({ name, colour = null, size = 44 }: AvatarProps): ReactElement {
+export function Avatar({ name, colour, size = 44 }: AvatarProps): ReactElement {
+    const coat = colour && Object.hasOwn(COAT_COLORS, colour) ? (colour as Coat) : null;
     return (
-        <View aria-hidden style={styles.circle(size, colour)}>
-            <Text allowFontScaling={false} style={styles.initials(size, colour)}>
+        <View aria-hidden style={styles.circle(size, coat)}>
+            <Text allowFontScaling={false} style={styles.initials(size, coat)}>
                 {getInitials(name)}
             </Text>
         </View>

@@ -13,6 +13,8 @@ const MAX_POINT_COUNT = 600;
 const SLOWEST_SHADE_SPEED_SHARE = 0.4;
 /** A lower top speed is shaded against this one, so that a walk never looks fast. */
 const MIN_TOP_SPEED_MS = 10;
+const MIN_WORK_SPEED_MS = 5;
+const MIN_WORK_VERTEX_COUNT = 20;
 const MIN_MARK_SPACING = 24;
 
 /** A `Sample`, or a point of the live analyzer's trace. */
@@ -46,6 +48,12 @@ export function createVertices(trace: MapPoint[]): TraceVertex[] {
     const vertices = filterPositioned(points);
     const step = Math.ceil(vertices.length / MAX_POINT_COUNT);
     return vertices.filter((_vertex, index) => index % step === 0 || index === vertices.length - 1);
+}
+
+/** Leaves out the walk to and from the track, when enough faster work remains. */
+export function selectWorkVertices(vertices: TraceVertex[]): TraceVertex[] {
+    const workVertices = vertices.filter((vertex) => (vertex.speedMs ?? 0) >= MIN_WORK_SPEED_MS);
+    return workVertices.length >= MIN_WORK_VERTEX_COUNT ? workVertices : vertices;
 }
 
 function formatPoint({ x, y }: Point): string {

@@ -17,6 +17,7 @@ import {
     createShadePaths,
     createVertices,
     getPositionAt,
+    selectWorkVertices,
     type MapPoint,
 } from './trace-shapes';
 
@@ -76,7 +77,7 @@ export function TrackMap({
     const [width, handleLayout] = useLayoutWidth();
     const scene = useMemo(() => {
         const vertices = createVertices(trace);
-        const outline = track && placeOutline(track, vertices);
+        const outline = track && placeOutline(track, selectWorkVertices(vertices));
         const coordinates = [...(outline ?? []), ...vertices];
         if (width === 0 || coordinates.length === 0) return null;
         const levelledCoordinates = isNorthUp ? [] : (outline ?? vertices);

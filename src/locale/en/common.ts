@@ -34,6 +34,7 @@ export const common = {
         title: 'Nothing here',
         message: 'This page has moved or no longer exists.',
         action: 'Go to the home screen',
+        back: 'Go back',
     },
     forms: {
         choose: 'Choose',

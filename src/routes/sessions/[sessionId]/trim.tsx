@@ -1,0 +1,1 @@
+export { TrimSessionScreen as default } from '@/screens/sessions/trim-session-screen';
