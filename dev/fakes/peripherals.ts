@@ -23,6 +23,7 @@ const IMU_PATH_PATTERN = /^\/Meas\/IMU6\/(13|26|52|104|208|416|833|1666)\0$/;
 const BATTERY_PERCENTS: Record<SensorSlot, number> = { girth: 90, LF: 82, RF: 77, LH: 64, RH: 71 };
 
 type Listener = (value: Uint8Array) => void;
+type SensorStreams = Pick<LiveHorse, 'streamHeartRate' | 'streamMotion'>;
 
 /** A GATT server that accepts one connection. Characteristics are keyed by their UUID. */
 export interface FakePeripheral {
@@ -54,7 +55,7 @@ function describeSensor(
     };
 }
 
-function createPolarH10(kit: FakeKit, horse: LiveHorse): FakePeripheral {
+function createPolarH10(kit: FakeKit, horse: SensorStreams): FakePeripheral {
     return {
         ...describeSensor(kit, 'girth', 'Polar H10', [HEART_RATE_MEASUREMENT.serviceUuid]),
         maxMtu: 232,
@@ -63,7 +64,7 @@ function createPolarH10(kit: FakeKit, horse: LiveHorse): FakePeripheral {
     };
 }
 
-function createMovesense(kit: FakeKit, horse: LiveHorse, limb: Limb): FakePeripheral {
+function createMovesense(kit: FakeKit, horse: SensorStreams, limb: Limb): FakePeripheral {
     const streams = new Map<number, Unsubscribe>();
     let notify: Listener = noop;
 
@@ -111,6 +112,6 @@ function createMovesense(kit: FakeKit, horse: LiveHorse, limb: Limb): FakePeriph
     };
 }
 
-export function createKitPeripherals(kit: FakeKit, horse: LiveHorse): FakePeripheral[] {
+export function createKitPeripherals(kit: FakeKit, horse: SensorStreams): FakePeripheral[] {
     return [createPolarH10(kit, horse), ...LIMBS.map((limb) => createMovesense(kit, horse, limb))];
 }

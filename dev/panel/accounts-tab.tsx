@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Notice, Row, RowGroup } from '@/components';
 
 import { DEMO_ACCOUNTS, DEMO_PASSWORD, type Credentials } from '../demo-accounts';
-import { fetchInbox, findCode } from '../inbox';
+import { fetchInbox } from '../inbox';
 import { SettingChips } from './setting-controls';
 
 const INBOX_REFRESH_INTERVAL_MS = 3000;
@@ -44,10 +44,10 @@ function Inbox(): ReactElement {
         <RowGroup label="Inbox">
             {messages.slice(0, MAX_MESSAGE_COUNT).map((message) => (
                 <Row
-                    key={message.body}
+                    key={message.text}
                     title={message.to}
                     subtitle={message.subject}
-                    value={findCode(message) ?? undefined}
+                    value={message.code ?? undefined}
                 />
             ))}
             {messages.length === 0 && (

@@ -1,0 +1,4 @@
+/** Creates records through the API of a dev server, for the demo stable and for end-to-end tests. */
+export * from './accounts';
+export * from './history';
+export * from './stables';
