@@ -1,1 +1,50 @@
-export const team = {} as const;
+export const team = {
+    title: 'Team',
+    invite: 'Invite people',
+    groups: { jockey: 'Riders', owner: 'Owners', revoked: 'Removed' },
+    empty: {
+        title: 'Bring in your team',
+        message:
+            'Riders record work on their own phones. Owners see only the reports you send them.',
+    },
+    offline: 'No signal. Invites and access can be changed once you are back online.',
+    status: { invited: 'Invited', expired: 'Invite expired', revoked: 'Removed' },
+    horseCount_zero: 'No horses assigned',
+    horseCount_one: '1 horse',
+    horseCount_other: '{{count}} horses',
+    form: {
+        role: 'Invite as',
+        roleHints: {
+            jockey: 'Riders can record any horse, and see the history of the horses you assign.',
+            owner: 'Owners see only the reports you publish to them.',
+        },
+        emails: 'E-mail addresses',
+        emailsHint:
+            'One or several, separated by commas or new lines. Each gets a code of their own.',
+        emailsRequired: 'Enter at least one e-mail address.',
+        emailInvalid: '“{{email}}” is not an e-mail address.',
+        tooManyEmails: 'Invite up to {{count}} people at a time.',
+        alreadyMember: '{{email}} is already in your team.',
+        horses: 'Horses',
+        submit: 'Send invites',
+        sent_one: 'Invite sent',
+        sent_other: '{{count}} invites sent',
+    },
+    member: {
+        notFoundTitle: 'No longer in your team',
+        notFoundMessage: 'This person has deleted their account.',
+        backToTeam: 'Back to Team',
+        invitePending: 'Their code works until {{date}}.',
+        inviteExpired: 'Their code has expired.',
+        resend: 'Resend invite',
+        reinvite: 'Invite again',
+        revokedNotice: 'They can no longer see anything in this stable.',
+        noHorses: 'Add a horse, then assign it here.',
+        revoke: 'Remove access',
+        revokeTitle: 'Remove {{name}}?',
+        revokeMessages: {
+            jockey: 'They can no longer see or record your horses. Sessions they rode stay with you.',
+            owner: 'They lose every report from this stable, also those on their phone.',
+        },
+    },
+} as const;

@@ -22,8 +22,12 @@ export const ROUTES_BY_ACCESS = {
         'horses/[horseId]/edit',
         'live/[sessionId]',
         'reports/new',
+        'settings/active-horses',
         'settings/plans',
         'settings/stable',
+        'settings/team/index',
+        'settings/team/invite',
+        'settings/team/[membershipId]',
     ],
 };
 
@@ -31,5 +35,5 @@ export type Access = keyof typeof ROUTES_BY_ACCESS;
 
 /** Editors and the live session slide up; every other route slides in from the side. */
 export function isPresentedFromBottom(routeName: string): boolean {
-    return /(^|\/)(new|edit|trim|invite|log-work)$|^record\/live$/.test(routeName);
+    return /(^|\/)(new|edit|trim|invite|log-work|active-horses)$|^record\/live$/.test(routeName);
 }

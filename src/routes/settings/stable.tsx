@@ -1,0 +1,1 @@
+export { StableScreen as default } from '@/screens/settings/stable';
