@@ -1,0 +1,3 @@
+import { requireServerPrerequisites } from './prerequisites';
+
+requireServerPrerequisites();
