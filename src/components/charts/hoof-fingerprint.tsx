@@ -8,7 +8,7 @@ import type { Limb } from '@/metrics/types';
 
 /** Angle from the toe to each heel. */
 const HEEL_ANGLE_RAD = (160 * Math.PI) / 180;
-/** Share of the radius that the hoof outline takes at zero load; load adds the rest. */
+/** Share of the radius that is the hoof outline, sized by peak load. The load curve adds the rest. */
 const OUTLINE_SHARE = 0.62;
 /** Size of the innermost ring relative to the outermost. */
 const INNER_RING_SCALE = 0.3;
@@ -44,11 +44,12 @@ export function HoofFingerprint({
     const maxRadius = size * CENTRE_Y_SHARE - OUTER_STROKE_WIDTH;
 
     function createRingPath(curve: number[], scale: number): string | undefined {
+        const peakLoadG = Math.max(...curve);
+        const radiusPerG = (scale * maxRadius) / maxLoadG;
         const path = lineRadial<number>()
             .angle((_loadG, index) => HEEL_ANGLE_RAD * ((2 * index) / (curve.length - 1) - 1))
             .radius(
-                (loadG) =>
-                    scale * maxRadius * (OUTLINE_SHARE + ((1 - OUTLINE_SHARE) * loadG) / maxLoadG),
+                (loadG) => radiusPerG * (OUTLINE_SHARE * peakLoadG + (1 - OUTLINE_SHARE) * loadG),
             )
             .curve(curveCatmullRom)(curve);
         return path ?? undefined;

@@ -29,8 +29,8 @@ export interface SliderRowProps {
     formatValue: (value: number) => string;
     /** Called on release, and for each press of the step buttons. */
     onChange: (value: number) => void;
-    /** Called continuously during a drag, for a preview. */
-    onSlide?: (value: number) => void;
+    /** For a preview: called continuously during a drag, and with `null` when it ends. */
+    onSlide?: (value: number | null) => void;
     hint?: string;
     error?: string;
     isDisabled?: boolean;
@@ -58,6 +58,7 @@ export function SliderRow({
 
     function commitValue(nextValue: number): void {
         setDraggedValue(null);
+        onSlide?.(null);
         onChange(round(clamp(nextValue, min, max), VALUE_PRECISION));
     }
 

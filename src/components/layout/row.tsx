@@ -33,11 +33,8 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         gap: theme.space(3),
     },
-    titles: (hasValue: boolean) => ({
-        flexGrow: 1,
-        flexShrink: hasValue ? 0 : 1,
-        maxWidth: hasValue ? '55%' : '100%',
-    }),
+    stressedText: { flex: 1 },
+    mutedText: { maxWidth: '55%', flexShrink: 0 },
 }));
 
 export function Divider(): ReactElement {
@@ -109,14 +106,14 @@ export function Row({
     hasChevron,
     ...touchableProps
 }: RowProps): ReactElement {
-    const isValueStressed = emphasis === 'value';
+    const isValueStressed = emphasis === 'value' && value !== undefined;
     const isPressable = touchableProps.onPress !== undefined;
     const color = isDestructive ? 'danger' : 'text';
     const content = (
         <>
             {icon && <Icon icon={icon} color={iconColor ?? color} />}
             {left}
-            <View style={styles.titles(value !== undefined)}>
+            <View style={isValueStressed ? styles.mutedText : styles.stressedText}>
                 <Text
                     variant={isValueStressed ? 'bodyMedium' : 'bodyStrong'}
                     color={isValueStressed ? 'textMuted' : color}
@@ -135,6 +132,7 @@ export function Row({
                     color={isValueStressed ? 'text' : 'textMuted'}
                     align="right"
                     numberOfLines={3}
+                    style={isValueStressed ? styles.stressedText : styles.mutedText}
                 >
                     {value}
                 </Text>

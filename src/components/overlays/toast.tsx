@@ -37,9 +37,13 @@ export function ToastHost(): ReactElement | null {
                 onDismiss={dismissToast}
                 pointerEvents="none"
                 wrapperStyle={{ bottom: BOTTOM_OFFSET, paddingBottom: insets.bottom }}
-                style={{ marginHorizontal: theme.gutter, borderRadius: theme.radius.field }}
+                style={{
+                    marginHorizontal: theme.gutter,
+                    borderRadius: theme.radius.tile,
+                    backgroundColor: theme.colors.surfaceRaised,
+                }}
             >
-                <Text role="status" variant="label" color="background" align="center">
+                <Text role="status" variant="label" align="center">
                     {toast.message}
                 </Text>
             </Snackbar>

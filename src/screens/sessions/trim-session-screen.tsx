@@ -97,11 +97,6 @@ function TrimEditor({
         formatValue: formatElapsed,
     };
 
-    function commitRange(nextRange: TimeRange): void {
-        setDraggedRange(null);
-        setRange(nextRange);
-    }
-
     function saveTrim(): void {
         if (trySave(() => actions.trimSession(session.id, trim, analysis))) leaveScreen();
     }
@@ -132,15 +127,21 @@ function TrimEditor({
                 <SliderRow
                     label={t('trim.start')}
                     value={range.startTimeMs}
-                    onSlide={(timeMs) => setDraggedRange(moveTrimStart(range, timeMs))}
-                    onChange={(timeMs) => commitRange(moveTrimStart(range, timeMs))}
+                    onSlide={(timeMs) =>
+                        setDraggedRange(timeMs === null ? null : moveTrimStart(range, timeMs))
+                    }
+                    onChange={(timeMs) => setRange(moveTrimStart(range, timeMs))}
                     {...sliderProps}
                 />
                 <SliderRow
                     label={t('trim.end')}
                     value={range.endTimeMs}
-                    onSlide={(timeMs) => setDraggedRange(moveTrimEnd(range, timeMs, stopTimeMs))}
-                    onChange={(timeMs) => commitRange(moveTrimEnd(range, timeMs, stopTimeMs))}
+                    onSlide={(timeMs) =>
+                        setDraggedRange(
+                            timeMs === null ? null : moveTrimEnd(range, timeMs, stopTimeMs),
+                        )
+                    }
+                    onChange={(timeMs) => setRange(moveTrimEnd(range, timeMs, stopTimeMs))}
                     {...sliderProps}
                 />
             </RowGroup>
@@ -149,7 +150,7 @@ function TrimEditor({
                 <Button
                     variant="secondary"
                     label={t('trim.reset')}
-                    onPress={() => commitRange(wholeRange)}
+                    onPress={() => setRange(wholeRange)}
                 />
             )}
         </EditorScreen>

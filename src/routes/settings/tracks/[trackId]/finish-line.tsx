@@ -1,0 +1,1 @@
+export { FinishLineScreen as default } from '@/screens/tracks/finish-line-screen';

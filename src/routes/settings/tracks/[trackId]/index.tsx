@@ -1,0 +1,1 @@
+export { EditTrackScreen as default } from '@/screens/tracks/track-editor-screen';

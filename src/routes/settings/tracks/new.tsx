@@ -1,0 +1,1 @@
+export { NewTrackScreen as default } from '@/screens/tracks/track-editor-screen';
