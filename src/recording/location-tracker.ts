@@ -2,6 +2,7 @@ import noop from 'lodash/noop';
 
 import { i18n } from '@/locale';
 import type { Services } from '@/services';
+import type { LocationPermission } from '@/services/location/types';
 
 import type { LocationStatus } from './types';
 
@@ -10,6 +11,13 @@ export interface LocationTracker {
     start(): void;
     stop(): void;
     requestPermission(): Promise<void>;
+}
+
+export function getLocationStatus({ status, isPrecise }: LocationPermission): LocationStatus {
+    if (status === 'granted') {
+        return isPrecise ? 'active' : 'imprecise';
+    }
+    return status === 'undetermined' ? 'unknown' : 'denied';
 }
 
 /** Runs background location updates, and reports why when it cannot. */
@@ -25,15 +33,14 @@ export function createLocationTracker(
             await location.stop().catch(noop);
             return 'unknown';
         }
-        const { status, isPrecise } = await location.getPermission();
-        if (status !== 'granted') {
-            return status === 'undetermined' ? 'unknown' : 'denied';
+        const permission = await location.getPermission();
+        if (permission.status === 'granted') {
+            await location.start({
+                title: i18n.t('recording:notification.title'),
+                body: i18n.t('recording:notification.body'),
+            });
         }
-        await location.start({
-            title: i18n.t('recording:notification.title'),
-            body: i18n.t('recording:notification.body'),
-        });
-        return isPrecise ? 'active' : 'imprecise';
+        return getLocationStatus(permission);
     }
 
     /** Native calls are queued, so that a slow start cannot overtake a later stop. */

@@ -240,6 +240,11 @@ export function createRecorder(options: RecorderOptions): Recorder {
         liveStore,
         restore,
         prepare,
+        cancelPreparation() {
+            if (store.getState().phase === 'draft') {
+                reset();
+            }
+        },
         reset,
         start,
         stop,
@@ -252,6 +257,7 @@ export function createRecorder(options: RecorderOptions): Recorder {
             promptDismissalTimeMs = session?.getTimeMs() ?? 0;
             updateState({ isStationaryPromptDue: false });
         },
+        acknowledgeRestore: () => updateState({ isRestored: false }),
         getStartRefusal: findStartRefusal,
         getHeader: () => session?.header ?? null,
         requestPermissions: inputs.requestPermissions,

@@ -114,8 +114,12 @@ export interface Recorder {
     readonly liveStore: StoreApi<LiveState>;
     /** Resumes or completes what a killed process left. Call it once, at launch. */
     restore(): void;
+    /** Clears `isRestored`, once the rider has been told. */
+    acknowledgeRestore(): void;
     /** Connects the sensors and starts location updates. Does nothing during a session. */
     prepare(setup: SessionSetup): void;
+    /** Returns to `idle` from `draft`, and otherwise does nothing. */
+    cancelPreparation(): void;
     /** Returns to `idle` from `draft`, `complete` or `aborted`. */
     reset(): void;
     requestPermissions(): Promise<void>;

@@ -1,1 +1,87 @@
-export const sensors = {} as const;
+export const sensors = {
+    title: 'Sensors',
+    girth: 'Girth',
+    fetlock: 'Fetlock {{limb}}',
+    type: { hr: 'Girth heart rate', motion: 'Fetlock motion' },
+    status: { connected: 'Connected', nearby: 'In range', searching: 'Searching' },
+    battery: 'Battery {{percent}}%',
+    batteryShort: '{{percent}}%',
+    batteryLow: 'low',
+    bluetooth: {
+        permissionDenied: {
+            title: 'Bluetooth is not allowed',
+            message:
+                'Firstlot needs Bluetooth to hear the sensors. Allow it in your phone settings.',
+            androidMessage:
+                'Firstlot needs Nearby devices, or Location on older phones, to hear the sensors. Allow it in your phone settings.',
+        },
+        off: { title: 'Bluetooth is off', message: 'Switch it on to connect the sensors.' },
+        unsupported: {
+            title: 'No Bluetooth on this phone',
+            message: 'Use a phone with Bluetooth Low Energy to connect the sensors.',
+        },
+    },
+    location: {
+        denied: {
+            title: 'Location is not allowed',
+            message: 'Sessions record heart rate only, with no map or sectionals.',
+        },
+        imprecise: {
+            title: 'Location is only approximate',
+            message: 'Allow precise location for the map and sectionals.',
+        },
+        failed: {
+            title: 'Location is off',
+            message: 'Switch it on for the map and sectionals. Heart rate still records.',
+        },
+    },
+    nearby: {
+        title: 'Nearby',
+        scanning: 'Looking for sensors',
+        hint: 'Wet the girth electrodes and clip the sensor on, or move a fetlock guard to wake it.',
+        noNewSensors: 'No new sensors in range',
+        pair: 'Pair',
+        pairLabel: 'Pair {{name}}',
+        reading: 'Reading',
+    },
+    kits: {
+        introTitle: 'Pair your first sensor',
+        intro: 'A kit is one girth sensor and up to four fetlocks. Pair it once and it works on every phone in the stable.',
+        defaultName: 'Kit {{number}}',
+        thisPhone: 'Used on this phone',
+        edit: 'Edit {{name}}',
+        empty: 'No sensors yet. Pair one into this kit.',
+        noGirth: 'This kit needs a girth sensor before it can record.',
+        spare: 'Not in a kit',
+    },
+    editor: {
+        pairTitle: 'Pair sensor',
+        editTitle: 'Edit sensor',
+        name: 'Name',
+        nameRequired: 'Give it a name.',
+        limb: 'Leg',
+        kit: 'Kit',
+        newKit: 'New kit',
+        noKit: 'Not in a kit',
+        swaps: '{{name}} is there now. The two will swap places.',
+        replaces: '{{name}} is there now, and will be taken out of the kit.',
+        pair: 'Pair',
+        paired: '{{name}} paired',
+        forget: 'Forget sensor',
+        forgetTitle: 'Forget {{name}}?',
+        forgetMessage:
+            'It is removed from its kit on every phone in the stable. Past sessions are kept.',
+        forgetConfirm: 'Forget',
+        missingTitle: 'This sensor is gone',
+        missingMessage: 'It was forgotten on another phone. Pair it again from Sensors.',
+    },
+    kitEditor: {
+        title: 'Edit kit',
+        nameTaken: 'Another kit has this name.',
+        delete: 'Delete kit',
+        deleteTitle: 'Delete {{name}}?',
+        deleteMessage: 'Its sensors stay paired, and can be put in another kit.',
+        missingTitle: 'This kit is gone',
+        missingMessage: 'It was deleted on another phone.',
+    },
+} as const;

@@ -16,6 +16,9 @@ export const ROUTES_BY_ACCESS = {
         'sessions/[sessionId]/index',
         'sessions/[sessionId]/edit',
         'sessions/[sessionId]/trim',
+        'settings/sensors/index',
+        'settings/sensors/edit',
+        'settings/sensors/kit',
     ],
     trainer: [
         'horses/new',

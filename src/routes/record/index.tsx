@@ -1,0 +1,1 @@
+export { PreSessionScreen as default } from '@/screens/record/pre-session';

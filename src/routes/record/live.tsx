@@ -1,0 +1,1 @@
+export { SessionScreen as default } from '@/screens/record/session-screen';

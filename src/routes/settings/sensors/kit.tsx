@@ -1,0 +1,1 @@
+export { KitEditorScreen as default } from '@/screens/sensors/kit-editor';

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Card, HStack, Metric, Row, RowGroup, Sheet, Text } from '@/components';
+import { useFormat } from '@/hooks/use-format';
+import { formatTime, measureTime } from '@/locale';
+import type { Sectional } from '@/metrics/types';
+
+const EARLIER_SECTIONAL_COUNT = 3;
+
+const styles = StyleSheet.create((theme) => ({
+    tile: {
+        flex: 1,
+        minHeight: 90,
+        justifyContent: 'center',
+        paddingVertical: theme.space(3),
+    },
+}));
+
+type Split = Pick<Sectional, 'distanceM' | 'rawS' | 'isEstimated'>;
+
+function formatSplit({ rawS, isEstimated }: Split): string {
+    return `${isEstimated ? '~' : ''}${formatTime(rawS)}`;
+}
+
+/** The latest sectional and the three before it. A tap lists them all, latest first. */
+export function SectionalTiles({ sectionals }: { sectionals: Split[] }): ReactElement {
+    const { t } = useTranslation('recording');
+    const format = useFormat();
+    const [isListOpen, setIsListOpen] = useState(false);
+    const latestFirst = [...sectionals].reverse();
+    const latest = latestFirst.at(0);
+    const earlier = latestFirst.slice(1, 1 + EARLIER_SECTIONAL_COUNT);
+
+    return (
+        <HStack gap={2} align="stretch">
+            <Card style={styles.tile}>
+                <Metric
+                    size="large"
+                    color="chartPrimary"
+                    label={t(`live.lastSectional.${format.units}`)}
+                    {...measureTime(latest?.rawS ?? null)}
+                    {...(latest && { value: formatSplit(latest) })}
+                />
+            </Card>
+            <Card
+                gap={0}
+                style={styles.tile}
+                aria-label={t('live.allSectionals')}
+                onPress={latest && (() => setIsListOpen(true))}
+            >
+                {earlier.length === 0 && (
+                    <Text variant="detail" color="textMuted">
+                        {t('live.noSectionals')}
+                    </Text>
+                )}
+                {earlier.map((sectional) => (
+                    <HStack key={sectional.distanceM} justify="space-between">
+                        <Text variant="detail" color="textMuted" isTabular>
+                            {format.formatDistance(sectional.distanceM)}
+                        </Text>
+                        <Text variant="figureSmall">{formatSplit(sectional)}</Text>
+                    </HStack>
+                ))}
+            </Card>
+            <Sheet
+                title={t('live.allSectionals')}
+                isOpen={isListOpen}
+                onClose={() => setIsListOpen(false)}
+            >
+                <RowGroup>
+                    {latestFirst.map((sectional) => (
+                        <Row
+                            key={sectional.distanceM}
+                            emphasis="value"
+                            title={format.formatDistance(sectional.distanceM)}
+                            subtitle={sectional.isEstimated ? t('live.estimated') : undefined}
+                            right={<Text variant="figure">{formatSplit(sectional)}</Text>}
+                        />
+                    ))}
+                </RowGroup>
+            </Sheet>
+        </HStack>
+    );
+}

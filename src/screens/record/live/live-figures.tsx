@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Metric } from '@/components';
+import { useFormat } from '@/hooks/use-format';
+import { useLiveState, useRecorderState } from '@/hooks/use-recorder';
+import { NO_RECORDS, useTrack } from '@/hooks/use-records';
+import { formatNumber, measureStrideRate, MISSING_VALUE } from '@/locale';
+import type { Sectional } from '@/metrics/types';
+import { getSectionals } from '@/recording/cues';
+
+import { FigureRow, HeartRateFigure, SpeedFigure } from '../components/hero-figures';
+import { MapCard } from '../components/map-card';
+import { SectionalTiles } from '../components/sectional-tiles';
+
+function useSectionals(): Sectional[] {
+    const { units } = useFormat();
+    return useLiveState(({ metrics }) => (metrics ? getSectionals(metrics, units) : NO_RECORDS));
+}
+
+export function LiveSpeed(): ReactElement {
+    return <SpeedFigure speedMs={useLiveState(({ metrics }) => metrics?.speedMs ?? null)} />;
+}
+
+export function LiveHeartRate(): ReactElement {
+    return <HeartRateFigure bpm={useLiveState((state) => state.heartRateBpm)} />;
+}
+
+export function LiveStrides(): ReactElement {
+    const { t } = useTranslation('recording');
+    const format = useFormat();
+    const strideLenM = useLiveState(({ metrics }) => metrics?.strideLenM ?? null);
+    const strideRateHz = useLiveState(({ metrics }) => metrics?.strideRateHz ?? null);
+    const pair = useLiveState(({ metrics }) => metrics?.balance?.pair ?? 'none');
+    const balanceText = useLiveState(({ metrics }) =>
+        metrics?.balance
+            ? `${formatNumber(metrics.balance.leftPercent)} / ${formatNumber(metrics.balance.rightPercent)}`
+            : MISSING_VALUE,
+    );
+    return (
+        <FigureRow>
+            <Metric label={t('live.strideLength')} {...format.measureStrideLength(strideLenM)} />
+            <Metric label={t('live.strideRate')} {...measureStrideRate(strideRateHz)} />
+            <Metric label={t(`live.balance.${pair}`)} value={balanceText} align="right" />
+        </FigureRow>
+    );
+}
+
+export function LiveMap(): ReactElement {
+    const track = useTrack(useRecorderState((state) => state.setup?.trackId));
+    const trace = useLiveState(({ metrics }) => metrics?.trace);
+    const distanceM = useLiveState(({ metrics }) => metrics?.distanceM ?? null);
+    return (
+        <MapCard track={track} trace={trace} sectionals={useSectionals()} distanceM={distanceM} />
+    );
+}
+
+export function LiveSectionals(): ReactElement {
+    return <SectionalTiles sectionals={useSectionals()} />;
+}
