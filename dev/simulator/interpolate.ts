@@ -3,9 +3,10 @@ export type Curve = readonly (readonly [number, number])[];
 
 /** Interpolates `curve` linearly, and holds its end values outside its range. */
 export function interpolateCurve(curve: Curve, x: number): number {
-    const upperIndex = curve.findIndex((point) => point[0] > x);
+    let upperIndex = 0;
+    while (upperIndex < curve.length && curve[upperIndex][0] <= x) upperIndex += 1;
     if (upperIndex === 0) return curve[0][1];
-    if (upperIndex === -1) return curve[curve.length - 1][1];
+    if (upperIndex === curve.length) return curve[upperIndex - 1][1];
 
     const lower = curve[upperIndex - 1];
     const upper = curve[upperIndex];

@@ -1,6 +1,7 @@
 import { nanoid } from 'nanoid';
 
 import { createApiClient, unwrapResponse, type ApiClient } from '@/api/client';
+import { hasErrorCode } from '@/api/errors';
 
 import { DEMO_PASSWORD, type Credentials } from '../../demo-accounts';
 
@@ -16,12 +17,36 @@ export function createUniqueCredentials(displayName: string): Credentials {
     return { displayName, email, password: DEMO_PASSWORD };
 }
 
-export async function createAccount(
+async function authenticate(
     apiUrl: string,
-    credentials = createUniqueCredentials('Demo Trainer'),
+    path: '/auth/signup' | '/auth/login',
+    credentials: Credentials,
 ): Promise<SeedAccount> {
     let token: string | null = null;
     const api = createApiClient({ baseUrl: apiUrl, fetch, getToken: async () => token });
-    ({ token } = await unwrapResponse(api.POST('/auth/signup', { body: credentials })));
+    ({ token } = await unwrapResponse(api.POST(path, { body: credentials })));
     return { ...credentials, apiUrl, token, api };
+}
+
+export function createAccount(
+    apiUrl: string,
+    credentials = createUniqueCredentials('Demo Trainer'),
+): Promise<SeedAccount> {
+    return authenticate(apiUrl, '/auth/signup', credentials);
+}
+
+export function signIn(apiUrl: string, credentials: Credentials): Promise<SeedAccount> {
+    return authenticate(apiUrl, '/auth/login', credentials);
+}
+
+export async function getOrCreateAccount(
+    apiUrl: string,
+    credentials: Credentials,
+): Promise<SeedAccount> {
+    try {
+        return await createAccount(apiUrl, credentials);
+    } catch (error) {
+        if (!hasErrorCode(error, 'email_taken')) throw error;
+        return signIn(apiUrl, credentials);
+    }
 }

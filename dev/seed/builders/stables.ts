@@ -10,10 +10,15 @@ import { createEntitlement } from '../../fakes/billing';
 import { FakeClock } from '../../fakes/clock';
 import { FAKE_KITS } from '../../fakes/kits';
 import type { SensorSlot } from '../../fakes/settings';
-import { waitForCode } from '../../inbox';
+import { fetchInbox, waitForCode } from '../../inbox';
 import { getKitSensor } from '../../replay/kit-sensors';
 import { HOME_TRACK } from '../../simulator/course';
-import { createAccount, createUniqueCredentials, type SeedAccount } from './accounts';
+import {
+    createAccount,
+    createUniqueCredentials,
+    getOrCreateAccount,
+    type SeedAccount,
+} from './accounts';
 
 export interface SeedMember extends SeedAccount {
     membershipId: string;
@@ -103,7 +108,7 @@ export async function addKit(
     }
 }
 
-/** Invites a new account, signs it up and redeems its code. */
+/** Invites an account, which is a new one by default, and redeems its code. */
 export async function addMember(
     { api, params, trainer }: SeedStable,
     role: 'jockey' | 'owner',
@@ -111,9 +116,10 @@ export async function addMember(
     credentials = createUniqueCredentials(role === 'jockey' ? 'Demo Rider' : 'Demo Owner'),
 ): Promise<SeedMember> {
     const emails = [credentials.email];
+    const earlierMessages = await fetchInbox(trainer.apiUrl, credentials.email);
     await unwrapResponse(api.POST('/memberships', { params, body: { emails, role, horseIds } }));
-    const account = await createAccount(trainer.apiUrl, credentials);
-    const code = await waitForCode(trainer.apiUrl, credentials.email);
+    const account = await getOrCreateAccount(trainer.apiUrl, credentials);
+    const code = await waitForCode(trainer.apiUrl, credentials.email, earlierMessages.length);
     const membership = await unwrapResponse(
         account.api.POST('/invites/redeem', { body: { code } }),
     );
