@@ -1,0 +1,1 @@
+export { HorsesScreen as default } from '@/screens/horses/list/horses-screen';

@@ -1,0 +1,1 @@
+export { EditHorseScreen as default } from '@/screens/horses/editor/horse-editor-screen';

@@ -1,0 +1,1 @@
+export { NewHorseScreen as default } from '@/screens/horses/editor/horse-editor-screen';

@@ -1,0 +1,1 @@
+export { LogWorkScreen as default } from '@/screens/horses/log-work/log-work-screen';

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+
+import { createNameSchema } from '@/account/schemas';
+import type { Horse, Stable } from '@/api/types';
+import { i18n } from '@/locale';
+
+// These limits are the server's.
+const MAX_NAME_LENGTH = 40;
+const MIN_FOAL_YEAR = 1970;
+export const MAX_NOTES_LENGTH = 10_000;
+
+export interface HorseFormValues extends Pick<
+    Horse,
+    | 'name'
+    | 'foalingHemisphere'
+    | 'sex'
+    | 'colour'
+    | 'notes'
+    | 'isResting'
+    | 'ownerIds'
+    | 'riderIds'
+> {
+    foalYear: string;
+}
+
+export type HorseFormOutput = Omit<HorseFormValues, 'foalYear'> & Pick<Horse, 'foalYear'>;
+
+function collapseSpaces(name: string): string {
+    return name.trim().replace(/\s+/g, ' ');
+}
+
+function getComparableName(name: string): string {
+    return collapseSpaces(name).normalize('NFKC').toLowerCase();
+}
+
+export function createHorseSchema(
+    otherHorses: readonly Pick<Horse, 'name' | 'archived'>[],
+    currentYear: number,
+): z.ZodType<HorseFormOutput, HorseFormValues> {
+    const isValidYear = (text: string): boolean =>
+        /^\d{4}$/.test(text) && Number(text) >= MIN_FOAL_YEAR && Number(text) <= currentYear;
+    const nameSchema = createNameSchema(i18n.t('horses:editor.nameRequired'), MAX_NAME_LENGTH);
+    return z.object({
+        name: z
+            .string()
+            .overwrite(collapseSpaces)
+            .pipe(nameSchema)
+            .superRefine((name, context) => {
+                const duplicate = otherHorses.find(
+                    (horse) => getComparableName(horse.name) === getComparableName(name),
+                );
+                if (duplicate) {
+                    const key = duplicate.archived ? 'nameArchived' : 'nameTaken';
+                    context.addIssue(i18n.t(`horses:editor.${key}`));
+                }
+            }),
+        foalYear: z
+            .string()
+            .trim()
+            .refine(
+                (text) => text === '' || isValidYear(text),
+                i18n.t('horses:editor.foalYearInvalid', { min: MIN_FOAL_YEAR, max: currentYear }),
+            )
+            .transform((text) => (text === '' ? null : Number(text))),
+        foalingHemisphere: z.enum(['southern', 'northern']),
+        sex: z.custom<Horse['sex']>(),
+        colour: z.string().nullable(),
+        notes: z.string().trim(),
+        isResting: z.boolean(),
+        ownerIds: z.array(z.string()),
+        riderIds: z.array(z.string()),
+    });
+}
+
+export function getInitialValues(horse: Horse | null, stable: Stable): HorseFormValues {
+    const defaultHemisphere = stable.country === 'AU' ? 'southern' : 'northern';
+    return {
+        name: horse?.name ?? '',
+        foalYear: horse?.foalYear?.toString() ?? '',
+        foalingHemisphere: horse?.foalingHemisphere ?? defaultHemisphere,
+        sex: horse?.sex ?? null,
+        colour: horse?.colour ?? null,
+        notes: horse?.notes ?? '',
+        isResting: horse?.isResting ?? false,
+        ownerIds: horse?.ownerIds ?? [],
+        riderIds: horse?.riderIds ?? [],
+    };
+}

@@ -1,0 +1,138 @@
+import { router } from 'expo-router';
+import ChessKnight from 'lucide-react-native/icons/chess-knight';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+
+import {
+    Button,
+    EmptyState,
+    ErrorState,
+    IconButton,
+    LoadingState,
+    OfflineState,
+    SearchInput,
+    TabScreen,
+    VStack,
+} from '@/components';
+import { useIsRecording } from '@/hooks/use-account';
+import { useIsHorseLimitReached } from '@/hooks/use-horse-limit';
+import { usePermissions } from '@/hooks/use-permissions';
+import { useHorses, useIsStableLoaded } from '@/hooks/use-records';
+import { useIsOnline, useSyncNow, useSyncStatus } from '@/hooks/use-sync';
+
+import { SyncIndicator } from '../../sync/sync-indicator';
+import { canAddToHorse } from '../horse-options';
+
+import { HorseList } from './horse-list';
+
+const styles = StyleSheet.create((theme) => ({
+    search: { paddingHorizontal: theme.gutter, paddingBottom: theme.space(2) },
+}));
+
+/** Shown until the first page of the first sync has arrived. */
+function FirstSyncState(): ReactElement {
+    const { t } = useTranslation('horses');
+    const isOnline = useIsOnline();
+    const { isSyncing, failure } = useSyncStatus();
+    const syncNow = useSyncNow();
+    if (!isOnline) return <OfflineState onRetry={() => void syncNow()} />;
+    if (failure !== null && !isSyncing) return <ErrorState onRetry={() => void syncNow()} />;
+    return <LoadingState message={t('list.loading')} />;
+}
+
+function EmptyStable({ onAddHorse }: { onAddHorse: () => void }): ReactElement {
+    const { t } = useTranslation('horses');
+    const { canManageStable } = usePermissions();
+    return canManageStable ? (
+        <EmptyState
+            icon={ChessKnight}
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+            action={{ label: t('list.add'), icon: Plus, onPress: onAddHorse }}
+        />
+    ) : (
+        <EmptyState
+            icon={ChessKnight}
+            title={t('list.riderEmptyTitle')}
+            message={t('list.riderEmptyMessage')}
+        />
+    );
+}
+
+export function HorsesScreen(): ReactElement {
+    const { t } = useTranslation('horses');
+    const horses = useHorses();
+    const isStableLoaded = useIsStableLoaded();
+    const isHorseLimitReached = useIsHorseLimitReached();
+    const isRecording = useIsRecording();
+    const { canManageStable, canRecord } = usePermissions();
+    const syncNow = useSyncNow();
+    const [query, setQuery] = useState<string | null>(null);
+
+    function addHorse(): void {
+        router.push(isHorseLimitReached ? '/settings/plans' : '/horses/new');
+    }
+
+    if (!isStableLoaded || horses.length === 0) {
+        return (
+            <TabScreen title={t('list.title')} right={<SyncIndicator />} onRefresh={syncNow}>
+                {isStableLoaded ? <EmptyStable onAddHorse={addHorse} /> : <FirstSyncState />}
+            </TabScreen>
+        );
+    }
+
+    const isSearching = query !== null;
+    const canStartSession = canRecord && !isRecording && horses.some(canAddToHorse);
+    return (
+        <TabScreen
+            title={t('list.title')}
+            isScrollable={false}
+            right={
+                <>
+                    <SyncIndicator />
+                    <IconButton
+                        icon={isSearching ? X : Search}
+                        label={t(isSearching ? 'list.closeSearch' : 'list.search')}
+                        onPress={() => setQuery(isSearching ? null : '')}
+                    />
+                    {canManageStable && (
+                        <IconButton
+                            variant="primary"
+                            icon={Plus}
+                            label={t('list.add')}
+                            onPress={addHorse}
+                        />
+                    )}
+                </>
+            }
+            floatingAction={
+                canStartSession && (
+                    <Button
+                        variant="accent"
+                        size="large"
+                        icon={Play}
+                        label={t('list.record')}
+                        onPress={() => router.push('/record')}
+                    />
+                )
+            }
+        >
+            {isSearching && (
+                <VStack style={styles.search}>
+                    <SearchInput
+                        autoFocus
+                        label={t('list.search')}
+                        value={query}
+                        onChangeText={setQuery}
+                    />
+                </VStack>
+            )}
+            <HorseList horses={horses} query={query} />
+        </TabScreen>
+    );
+}
