@@ -15,7 +15,7 @@ const INNER_RING_SCALE = 0.3;
 const INNER_RING_OPACITY = 0.3;
 const OUTER_STROKE_WIDTH = 3.5;
 /** Load extends the toe most, so the centre sits below the middle of the drawing. */
-const CENTRE_Y_SHARE = 0.6;
+const CENTRE_Y_SHARE = 0.55;
 
 interface HoofFingerprintProps {
     limb: Limb;

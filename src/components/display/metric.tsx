@@ -27,7 +27,10 @@ const styles = StyleSheet.create((theme) => ({
         columnGap: theme.space(1),
     }),
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: theme.space(3.5) },
-    cell: (columnCount: number) => ({ width: `${100 / columnCount}%` }),
+    cell: (columnCount: number) => ({
+        width: `${100 / columnCount}%`,
+        paddingRight: theme.space(1),
+    }),
 }));
 
 interface MetricProps extends Measurement {

@@ -15,10 +15,19 @@ const MARK_RADIUS = 9;
 const FINISH_LINE_HALF_LENGTH = 16;
 const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-export function GroundLayer({ path }: { path: string }): ReactElement {
+export function GroundLayer({
+    path,
+    hasCentreLine,
+}: {
+    path: string;
+    hasCentreLine: boolean;
+}): ReactElement {
     const { colors } = useUnistyles().theme;
     return (
-        <Path d={path} stroke={colors.surfaceRaised} strokeWidth={GROUND_WIDTH} {...ROUND_STROKE} />
+        <G {...ROUND_STROKE}>
+            <Path d={path} stroke={colors.surfaceRaised} strokeWidth={GROUND_WIDTH} />
+            {hasCentreLine && <Path d={path} stroke={colors.chartPrimary} strokeWidth={2} />}
+        </G>
     );
 }
 

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 
 import { interpolateCoordinate } from '@/metrics/geo';
-import type { Coordinate } from '@/metrics/types';
+import type { Coordinate, Sectional } from '@/metrics/types';
 import { filterPositioned } from '@/tracks/path';
 
 import type { Point, Projection } from './projection';
@@ -15,6 +15,7 @@ const SLOWEST_SHADE_SPEED_SHARE = 0.4;
 const MIN_TOP_SPEED_MS = 10;
 const MIN_WORK_SPEED_MS = 5;
 const MIN_WORK_VERTEX_COUNT = 20;
+const NEIGHBOUR_WEIGHT = 2 / 3;
 const MIN_MARK_SPACING = 24;
 
 /** A `Sample`, or a point of the live analyzer's trace. */
@@ -34,8 +35,21 @@ export interface TraceVertex extends Coordinate {
     runIndex: number;
 }
 
+export type MapSectional = Pick<Sectional, 'index' | 'endTimeMs'>;
+
 export interface Mark extends Point {
     label: string;
+}
+
+/** Averages each position with its neighbours in the same run, which hides GPS jitter. */
+function smoothVertices(vertices: TraceVertex[]): TraceVertex[] {
+    return vertices.map((vertex, index) => {
+        const [previous, next] = [vertices[index - 1], vertices[index + 1]];
+        if (previous?.runIndex !== vertex.runIndex || next?.runIndex !== vertex.runIndex)
+            return vertex;
+        const midpoint = interpolateCoordinate(previous, next, 0.5);
+        return { ...vertex, ...interpolateCoordinate(vertex, midpoint, NEIGHBOUR_WEIGHT) };
+    });
 }
 
 /** Drops points without a position, and thins the rest to a bounded count that keeps the last. */
@@ -45,7 +59,7 @@ export function createVertices(trace: MapPoint[]): TraceVertex[] {
         if (lat === null || gapCount !== trace[Math.max(0, index - 1)].gapCount) runIndex++;
         return { timeMs, lat, lon, speedMs, runIndex };
     });
-    const vertices = filterPositioned(points);
+    const vertices = smoothVertices(filterPositioned(points));
     const step = Math.ceil(vertices.length / MAX_POINT_COUNT);
     return vertices.filter((_vertex, index) => index % step === 0 || index === vertices.length - 1);
 }
@@ -91,15 +105,15 @@ export function getPositionAt(vertices: TraceVertex[], timeMs: number): Coordina
     );
 }
 
-/** Numbers `timesMs` from 1. Where marks would overlap, the later one is kept. */
+/** Numbers the end of each sectional. Where marks would overlap, the later one is kept. */
 export function createMarks(
     vertices: TraceVertex[],
-    timesMs: number[],
+    sectionals: MapSectional[],
     { project }: Projection,
 ): Mark[] {
     const marks: Mark[] = [];
-    for (let index = timesMs.length - 1; index >= 0; index--) {
-        const point = project(getPositionAt(vertices, timesMs[index]));
+    for (const { index, endTimeMs } of [...sectionals].reverse()) {
+        const point = project(getPositionAt(vertices, endTimeMs));
         if (
             marks.every(
                 (mark) => Math.hypot(mark.x - point.x, mark.y - point.y) >= MIN_MARK_SPACING,

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { Coordinate, Sectional } from '@/metrics/types';
+import type { Coordinate } from '@/metrics/types';
 import type { TrackGeometry } from '@/tracks/outline';
 import { placeOutline } from '@/tracks/place-outline';
 
@@ -19,6 +19,7 @@ import {
     getPositionAt,
     selectWorkVertices,
     type MapPoint,
+    type MapSectional,
 } from './trace-shapes';
 
 const MAP_PADDING = 17;
@@ -53,8 +54,7 @@ interface TrackMapProps extends PropsWithChildren {
     label: string;
     track: TrackGeometry | null;
     trace?: MapPoint[];
-    /** Marked with their position in this array, from 1. */
-    sectionals?: Pick<Sectional, 'endTimeMs'>[];
+    sectionals?: MapSectional[];
     /** Time of the horse's marker: `last` for a live map. No marker when omitted. */
     positionTimeMs?: number | 'last';
     height?: number;
@@ -113,7 +113,9 @@ export function TrackMap({
                 <View accessible role="img" aria-label={label} collapsable={false}>
                     {scene && (
                         <Svg width={width} height={height}>
-                            {scene.groundPath !== '' && <GroundLayer path={scene.groundPath} />}
+                            {scene.groundPath !== '' && (
+                                <GroundLayer path={scene.groundPath} hasCentreLine={!hasTrace} />
+                            )}
                             <TraceLayer shadePaths={scene.shadePaths} />
                             {track?.finishLine && (
                                 <FinishLineLayer
@@ -125,7 +127,7 @@ export function TrackMap({
                                 <MarkLayer
                                     marks={createMarks(
                                         scene.vertices,
-                                        sectionals.map((sectional) => sectional.endTimeMs),
+                                        sectionals,
                                         scene.projection,
                                     )}
                                 />

@@ -84,7 +84,7 @@ export const summary = {
         missing: 'Not recorded for this session',
         workEnd: 'Finish',
         fromWorkEnd: 'Timed from the end of the hard work, because Stop came later.',
-        afterStop: 'After Stop: {{values}}.',
+        afterStop: 'Timed from Stop, the readings were {{values}} bpm.',
     },
     symmetry: {
         title: 'Symmetry',

@@ -2,10 +2,12 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartLegend, HStack, LineChart, type Series } from '@/components';
-import { getPaddedDomain } from '@/components/charts/chart-data';
 import { useFormat } from '@/hooks/use-format';
 import { formatElapsed, formatMeasurement, formatNumber, measureHeartRate } from '@/locale';
 import type { Sample, SessionMetrics } from '@/metrics/types';
+
+/** Fixed, and high enough that a galloping heart rate stays below the speed line. */
+const HEART_RATE_DOMAIN_BPM: [number, number] = [20, 280];
 
 interface SpeedChartProps extends Pick<ComponentProps<typeof LineChart>, 'bands'> {
     /** Not empty. With `xAxis` of `distance`, each has a `distanceM`. */
@@ -32,7 +34,7 @@ export function SpeedChart({
     const formatX = (x: number): string =>
         xAxis === 'time' ? formatElapsed(x) : format.formatDistance(Math.round(x / 10) * 10);
     const [firstX, lastX] = [getX(samples[0]), getX(samples[samples.length - 1])];
-    const heartRates = samples.flatMap(({ hr }) => hr ?? []);
+    const hasHeartRate = samples.some(({ hr }) => hr !== null);
     const hasSpeed = samples.some(({ speedMs }) => speedMs !== null);
 
     const speedSeries: Series & { label: string } = {
@@ -48,13 +50,10 @@ export function SpeedChart({
         label: t('chart.heartRate'),
         color: 'heartRate',
         points: samples.map((sample) => ({ x: getX(sample), y: sample.hr })),
-        ownDomain: hasSpeed ? getPaddedDomain(heartRates) : undefined,
+        ownDomain: hasSpeed ? HEART_RATE_DOMAIN_BPM : undefined,
         formatValue: (bpm) => formatMeasurement(measureHeartRate(bpm)),
     };
-    const series = [
-        ...(hasSpeed ? [speedSeries] : []),
-        ...(heartRates.length > 0 ? [heartRateSeries] : []),
-    ];
+    const series = [...(hasSpeed ? [speedSeries] : []), ...(hasHeartRate ? [heartRateSeries] : [])];
 
     return (
         <>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useRole } from '@/hooks/use-account';
 
+import { SessionBar } from '../record/session-bar';
 import { CrashScreen } from './crash-screen';
 import { TabBar } from './tab-bar';
 
@@ -11,7 +12,12 @@ export function TabsLayout(): ReactElement {
     return (
         <Tabs
             screenOptions={{ headerShown: false }}
-            tabBar={(props) => <TabBar {...props} />}
+            tabBar={(props) => (
+                <>
+                    <SessionBar />
+                    <TabBar {...props} />
+                </>
+            )}
             unstable_screenErrorBoundary={CrashScreen}
         >
             <Tabs.Protected guard={role !== 'owner'}>

@@ -11,13 +11,7 @@ import {
     Text,
     type ChartPoint,
 } from '@/components';
-import {
-    formatMeasurement,
-    formatNumber,
-    getSexContext,
-    joinFacts,
-    measureHeartRate,
-} from '@/locale';
+import { formatMeasurement, formatNumber, getSexContext, measureHeartRate } from '@/locale';
 import { RECOVERY_DURATION_MS } from '@/metrics/constants';
 import { getComparableRecoveryScore } from '@/metrics/recovery';
 import type { RecoveryHeartRates } from '@/metrics/types';
@@ -44,14 +38,13 @@ function compareScores(score: number, usualScore: number): 'faster' | 'slower' |
 }
 
 function OriginNote({ afterStop }: { afterStop: RecoveryHeartRates | null }): ReactElement {
-    const { t } = useTranslation(['summary', 'common']);
-    const values = (['s30', 's60', 's120', 's240'] as const).map(
-        (key) => `${formatNumber(afterStop?.[key] ?? null)} (${t(`common:recoveryChart.${key}`)})`,
-    );
+    const { t } = useTranslation('summary');
+    const heartRates = afterStop && [afterStop.s30, afterStop.s60, afterStop.s120, afterStop.s240];
     return (
         <Text variant="caption" color="textMuted">
             {t('recovery.fromWorkEnd')}
-            {afterStop && ` ${t('recovery.afterStop', { values: joinFacts(...values) })}`}
+            {heartRates &&
+                ` ${t('recovery.afterStop', { values: heartRates.map((bpm) => formatNumber(bpm)).join(', ') })}`}
         </Text>
     );
 }

@@ -43,9 +43,14 @@ export function SummaryHeading({
                     track?.name,
                     session.weather && format.formatTemperature(session.weather.tempC),
                 )}
-                right={<PendingCloud state={pendingState} />}
+                right={
+                    <HStack gap={2}>
+                        {badges.length === 1 && badges}
+                        <PendingCloud state={pendingState} />
+                    </HStack>
+                }
             />
-            {badges.length > 0 && (
+            {badges.length > 1 && (
                 <HStack gap={1} isWrapping>
                     {badges}
                 </HStack>
