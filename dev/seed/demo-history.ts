@@ -9,6 +9,8 @@ import { drawCanterWorkout, drawGallopWorkout } from './demo-workouts';
 
 /** Every week is alike, so a horse's ACWR is near 1 whichever day the seed runs on. */
 const WEEK = ['gallop', 'swim', 'rest', 'canter', 'gallop', 'treadmill', 'rest'] as const;
+/** Covers the 28-day ACWR chart and its chronic window. Earlier weeks hold only gallops. */
+const FULL_WEEK_DAY_COUNT = 56;
 const TURF_CONDITIONS = ['good3', 'good4', 'good4', 'soft5', 'good4', 'soft6'] as const;
 const GALLOP_NOTES = [
     'Travelled well on the bridle.',
@@ -95,8 +97,8 @@ function planSessions(context: HistoryContext): Upload[] {
 
     return range(lastDay, firstDay + 1).flatMap((daysAgo) => {
         const work = WEEK[(daysAgo + 3 * horseIndex) % WEEK.length];
-        if (work === 'rest') return [];
         if (work === 'gallop') return planRecording(context, daysAgo, gallopCount++);
+        if (work === 'rest' || daysAgo > FULL_WEEK_DAY_COUNT) return [];
         if (work === 'canter') return planRecording(context, daysAgo, null);
 
         const minutes = Math.round(random.drawUniform(5, 8));

@@ -1,9 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { nanoid } from 'nanoid';
 
 import { createApiClient, unwrapResponse, type ApiClient } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
 
 import { DEMO_PASSWORD, type Credentials } from '../../demo-accounts';
+
+const RETRY_DELAY_MS = 250;
 
 export interface SeedAccount extends Credentials {
     apiUrl: string;
@@ -17,13 +21,29 @@ export function createUniqueCredentials(displayName: string): Credentials {
     return { displayName, email, password: DEMO_PASSWORD };
 }
 
+/** Retries until the client's timeout, because the dev server restarts when its source changes. */
+async function fetchWithRetry(input: RequestInfo | URL, init?: RequestInit): Promise<Response> {
+    const request = new Request(input, init);
+    for (;;) {
+        try {
+            return await fetch(request.clone(), init);
+        } catch {
+            await sleep(RETRY_DELAY_MS, undefined, { signal: request.signal });
+        }
+    }
+}
+
 async function authenticate(
     apiUrl: string,
     path: '/auth/signup' | '/auth/login',
     credentials: Credentials,
 ): Promise<SeedAccount> {
     let token: string | null = null;
-    const api = createApiClient({ baseUrl: apiUrl, fetch, getToken: async () => token });
+    const api = createApiClient({
+        baseUrl: apiUrl,
+        fetch: fetchWithRetry,
+        getToken: async () => token,
+    });
     ({ token } = await unwrapResponse(api.POST(path, { body: credentials })));
     return { ...credentials, apiUrl, token, api };
 }
