@@ -6,6 +6,7 @@ import { validateRaces } from './races';
 import { validateRrIntervals } from './rr-intervals';
 import { validateRealStrides } from './strides-real';
 import { validateSimulatedStrides } from './strides-simulated';
+import { validateWeather } from './weather';
 
 interface DataSet {
     directoryName: string;
@@ -22,6 +23,7 @@ const DATA_SETS: DataSet[] = [
         filePattern: /-results\.csv$/,
         validate: validateRealStrides,
     },
+    { directoryName: 'open_meteo', filePattern: /^(forecast|archive)_/, validate: validateWeather },
 ];
 
 function findDirectory(root: string, { directoryName, filePattern }: DataSet): string | null {

@@ -2,8 +2,8 @@ import { addDays, getDayNumber } from './dates';
 import { roundTo } from './rounding';
 import type { WorkloadRow } from './types';
 
-const ACUTE_DAY_COUNT = 7;
-export const CHRONIC_DAY_COUNT = 28;
+export const ACUTE_DAY_COUNT = 7;
+const CHRONIC_DAY_COUNT = 28;
 export const BASELINE_DAY_COUNT = 14;
 /** The upper bound of each band; only that of `low` is exclusive. */
 export const ACWR_BAND_LIMITS = { low: 0.8, inRange: 1.3, high: 1.5 } as const;

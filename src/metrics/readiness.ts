@@ -21,7 +21,7 @@ const HRV_SCORE_SLOPE = 125;
 const LOOKBACK_DAY_COUNT = 14;
 export const MIN_HRV_BASELINE_COUNT = 3;
 const LOAD_SCORES: Record<AcwrBand, number> = { low: 60, inRange: 100, high: 60, veryHigh: 20 };
-const PEAKING_SCORE = 85;
+export const PEAKING_SCORE = 85;
 const PEAKING_DAY_COUNT = 3;
 
 export interface ReadinessInput {

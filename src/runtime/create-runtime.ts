@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { type Account, createAccount } from '@/account/account';
+import { startAlerts } from '@/alerts/start-alerts';
 import type { ApiClient } from '@/api/client';
 import { startLivePublisher } from '@/live/publisher';
 import { createLiveViewer, type LiveViewer } from '@/live/viewer';
@@ -59,6 +60,7 @@ export function createRuntime(services: Services): Runtime {
     });
     startLivePublisher(liveDependencies, recorder);
     startWatchBridge({ services, recorder, sensorManager, getUnitSystem });
+    startAlerts({ services, stables, preferences });
     recorder.restore();
 
     return {

@@ -1,0 +1,1 @@
+export { HrvScreen as default } from '@/screens/readiness/capture/hrv-screen';

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Lock from 'lucide-react-native/icons/lock';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Horse } from '@/api/types';
+import { Button, EmptyState, LoadingState, OfflineState, Screen } from '@/components';
+import { useHrvReadings, useRecentHistory } from '@/hooks/use-history';
+import { useHorseStatus } from '@/hooks/use-horse-status';
+import { usePermissions } from '@/hooks/use-permissions';
+import { useIsOnline, useSyncNow } from '@/hooks/use-sync';
+import { useToday } from '@/hooks/use-today';
+import type { HorseStatus } from '@/metrics/horse-status';
+
+import { canAddToHorse } from '../horses/horse-options';
+import { HorseRoute } from '../horses/horse-route';
+
+import { AboutReadiness } from './about-readiness';
+import { AcwrCard } from './acwr-card';
+import { DailyLoadCard, HrvCard } from './history-cards';
+import { buildReadinessDays } from './readiness-history';
+import { FlagNotice, ScoreCard } from './score-card';
+
+function UnavailableState({ horse }: { horse: Horse }): ReactElement {
+    const { t } = useTranslation('readiness');
+    const { canReadHistory } = usePermissions();
+    const isOnline = useIsOnline();
+    const syncNow = useSyncNow();
+    if (!canReadHistory(horse)) {
+        const message = t('hiddenMessage', { name: horse.name });
+        return <EmptyState icon={Lock} title={t('hiddenTitle')} message={message} />;
+    }
+    if (!isOnline) return <OfflineState onRetry={() => void syncNow()} />;
+    return <LoadingState message={t('loadingHistory')} />;
+}
+
+function ReadinessCards({ horse, status }: { horse: Horse; status: HorseStatus }): ReactElement {
+    const today = useToday();
+    const { workload } = useRecentHistory(horse.id);
+    const readings = useHrvReadings(horse.id);
+    const days = useMemo(
+        () => buildReadinessDays(workload, readings, today),
+        [workload, readings, today],
+    );
+    return (
+        <>
+            {status.symmetryFlag && <FlagNotice flag={status.symmetryFlag} today={today} />}
+            <ScoreCard horse={horse} status={status} today={today} />
+            <AcwrCard acwr={status.acwr} days={days} isResting={horse.isResting} />
+            <DailyLoadCard days={days} />
+            <HrvCard days={days} meanMs={status.hrv.meanMs} />
+        </>
+    );
+}
+
+function HorseReadiness({ horse }: { horse: Horse }): ReactElement {
+    const { t } = useTranslation('readiness');
+    const status = useHorseStatus(horse);
+    const syncNow = useSyncNow();
+    const hasReading = status !== null && status.hrv.todayMs !== null;
+    return (
+        <Screen
+            title={t('title')}
+            right={<AboutReadiness />}
+            onRefresh={syncNow}
+            footer={
+                canAddToHorse(horse) && (
+                    <Button
+                        variant={hasReading ? 'secondary' : 'primary'}
+                        icon={HeartPulse}
+                        label={t(hasReading ? 'retakeReading' : 'takeReading')}
+                        onPress={() => router.push(`/horses/${horse.id}/hrv`)}
+                    />
+                )
+            }
+        >
+            {status ? (
+                <ReadinessCards horse={horse} status={status} />
+            ) : (
+                <UnavailableState horse={horse} />
+            )}
+        </Screen>
+    );
+}
+
+export function ReadinessScreen(): ReactElement {
+    return <HorseRoute component={HorseReadiness} />;
+}
