@@ -18,6 +18,7 @@ import { useHorses, useStable } from '@/hooks/use-records';
 
 import { CurrentPlan } from './components/current-plan';
 import { TierList } from './components/tier-list';
+import { getPlanInForce } from './plan-in-force';
 import { useBilling, usePlanTiers, type PlanTier } from './use-billing';
 
 function Plans({ entitlement }: { entitlement: Schemas['Entitlement'] }): ReactElement {
@@ -78,7 +79,7 @@ function Plans({ entitlement }: { entitlement: Schemas['Entitlement'] }): ReactE
             {tiers.data && (
                 <TierList
                     tiers={tiers.data}
-                    currentPlan={entitlement.planStatus === 'cancelled' ? 'free' : entitlement.plan}
+                    currentPlan={getPlanInForce(entitlement)}
                     selectedPlan={selectedTier?.id}
                     onSelect={setSelectedTier}
                 />

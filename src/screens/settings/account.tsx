@@ -46,7 +46,7 @@ export function AccountScreen(): ReactElement {
                 autoComplete="name"
             />
             <RowGroup>
-                <Row emphasis="value" title={t('account.email')} value={user?.email} />
+                <Row title={t('account.email')} subtitle={user?.email} />
             </RowGroup>
             <DeleteAccountRow />
         </Screen>

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Badge, Row, RowGroup, TabScreen } from '@/components';
 import { useMembership, useUser } from '@/hooks/use-account';
 import { usePermissions } from '@/hooks/use-permissions';
+import { useStable } from '@/hooks/use-records';
 import { useSignOut } from '@/hooks/use-sign-out';
 import { useSyncStatus } from '@/hooks/use-sync';
 
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
     const { t } = useTranslation(['settings', 'common']);
     const user = useUser();
     const membership = useMembership();
+    const stable = useStable();
     const { canRecord } = usePermissions();
     const signOut = useSignOut();
 
@@ -45,7 +47,7 @@ export function SettingsScreen(): ReactElement {
                         title={user.displayName}
                         subtitle={t('roleAtStable', {
                             role: t(`common:role.${membership.role}`),
-                            stable: membership.stableName,
+                            stable: stable?.name ?? membership.stableName,
                         })}
                         onPress={() => router.push('/settings/account')}
                     />

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { Horse, Schemas } from '@/api/types';
 import { Badge, Card, HStack, Notice, ProgressBar, Text, VStack } from '@/components';
 
+import { getPlanInForce } from '../plan-in-force';
+
 interface CurrentPlanProps {
     entitlement: Schemas['Entitlement'];
     /** The horses that count towards the limit. */
@@ -13,8 +15,8 @@ interface CurrentPlanProps {
 
 export function CurrentPlan({ entitlement, horses }: CurrentPlanProps): ReactElement {
     const { t } = useTranslation('plans');
-    const { plan, planStatus, horseLimit } = entitlement;
-    const usage = t('usage', { horseCount: horses.length, count: horseLimit });
+    const { planStatus, horseLimit } = entitlement;
+    const usage = t('usage', { count: horses.length, horseLimit });
     const readOnlyCount = horses.filter(({ isReadOnly }) => isReadOnly).length;
 
     return (
@@ -24,7 +26,7 @@ export function CurrentPlan({ entitlement, horses }: CurrentPlanProps): ReactEle
                     <Text variant="detail" color="textMuted">
                         {t('current')}
                     </Text>
-                    <Text variant="heading">{t(`names.${plan}`)}</Text>
+                    <Text variant="heading">{t(`names.${getPlanInForce(entitlement)}`)}</Text>
                 </VStack>
                 {planStatus !== 'active' && (
                     <Badge tone="warning" label={t(`status.${planStatus}`)} />
