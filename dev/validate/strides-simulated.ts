@@ -14,8 +14,8 @@ const FIRST_SEED = 500_000;
 const HORSE_COUNT = 200;
 const SAMPLE_RATES_HZ = [208, 104];
 const ASYMMETRY_PERCENT = 20;
-/** The first seconds of a workout pass through the slower gaits. */
-const ACCELERATION_MS = 3000;
+/** Until then the limbs shift into the gait's pattern, and so depart from its true stride rate. */
+const GAIT_SETTLED_TIME_MS = 8000;
 const MIN_GALLOP_SPEED_MS = 11;
 
 const MAX_RATE_ERROR_PERCENT = 1;
@@ -62,7 +62,9 @@ function getRateErrorPercent(strides: StrideEvent[], footfalls: Footfall[]): num
     const getStrideRateHz = createStrideRateLookup(strides);
     const ratios = footfalls.flatMap(({ timeMs, strideRateHz }) => {
         const measuredHz = getStrideRateHz(timeMs);
-        return measuredHz === null ? [] : [measuredHz / strideRateHz];
+        return measuredHz === null || timeMs < GAIT_SETTLED_TIME_MS
+            ? []
+            : [measuredHz / strideRateHz];
     });
     return ratios.length === 0 ? Infinity : 100 * Math.abs(mean(ratios) - 1);
 }
@@ -84,10 +86,8 @@ async function runTrial(
     const assessment = assessSimulatedSymmetry(session, strides);
 
     const getTrueFootfalls = (limb: Limb): Footfall[] =>
-        session.truth.footfalls[limb].filter(({ gait, speedMs, timeMs }) =>
-            basis === 'trot'
-                ? gait === 'trot' && timeMs > ACCELERATION_MS
-                : speedMs > MIN_GALLOP_SPEED_MS,
+        session.truth.footfalls[limb].filter(({ gait, speedMs }) =>
+            basis === 'trot' ? gait === 'trot' : speedMs > MIN_GALLOP_SPEED_MS,
         );
     const getTrueContactMs = (limb: Limb): number =>
         median(getTrueFootfalls(limb).map((footfall) => footfall.contactMs));

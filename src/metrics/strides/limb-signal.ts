@@ -7,12 +7,17 @@ export const SIGNAL_CAPACITY = 4096;
 const DIFFERENCE_LAG_MS = 10;
 /** A slower rotation is noise or swaying, and says nothing about the mounting. */
 const MIN_MOVING_RATE_DEG_PER_S = 30;
-/** About two strides. */
-const MIN_CALIBRATION_ROTATION_DEG = 250;
+/** Two or three strides. */
+const MIN_CALIBRATION_ROTATION_DEG = 400;
 /** About 20 strides, so that the estimate follows a guard that turns on the limb. */
 const CALIBRATION_MEMORY_DEG = 4000;
-/** Weight of squared acceleration beside shock. It decides when soft footing damps the impact. */
-const LOAD_WEIGHT = 0.004;
+/** Noise levels, which keep one silent instrument from cancelling the other in an event score. */
+const SQUARED_RATE_NOISE = 20 ** 2;
+const SQUARED_ACCELERATION_NOISE = 1;
+/** The event score that noise alone does not reach. */
+export const MIN_EVENT_SCORE = 10 * SQUARED_RATE_NOISE * SQUARED_ACCELERATION_NOISE;
+/** A sample above 1.6 g counts as a weak event, which decides when soft footing damps impact. */
+const LOADED_SQUARED_ACCELERATION = 250;
 /** The direction reverses only on evidence that is stronger by this ratio. */
 const DIRECTION_HYSTERESIS_RATIO = 1.2;
 
@@ -27,12 +32,14 @@ export class LimbSignal {
     readonly mask = SIGNAL_CAPACITY - 1;
     /** Rotation rate in the sagittal plane in deg/s; positive when the limb swings forward. */
     readonly rate = new Float32Array(SIGNAL_CAPACITY);
-    /** Squared second difference of the acceleration vector, in (m/s²)². */
-    readonly shock = new Float32Array(SIGNAL_CAPACITY);
+    /** How far `rate` departs from the parabola through its three preceding values, in deg/s. */
+    readonly rateError = new Float32Array(SIGNAL_CAPACITY);
+    /** High where rotation and acceleration both change abruptly. */
+    readonly eventScore = new Float32Array(SIGNAL_CAPACITY);
     readonly accelerationX = new Float32Array(SIGNAL_CAPACITY);
     readonly accelerationY = new Float32Array(SIGNAL_CAPACITY);
     readonly accelerationZ = new Float32Array(SIGNAL_CAPACITY);
-    /** The samples from `startIndex` up to `endIndex` are consecutive and calibrated. */
+    /** The samples from `startIndex` up to `endIndex` are consecutive. */
     startIndex = 0;
     endIndex = 0;
     samplePeriodMs = 0;
@@ -41,8 +48,12 @@ export class LimbSignal {
 
     /** The sagittal axis, weighted by the motion seen. Any oblique direction can start it. */
     private readonly axis = { x: 0.6, y: 0.64, z: 0.48 };
-    private forward = { rotationDeg: 0, shock: 0 };
-    private backward = { rotationDeg: 0, shock: 0 };
+    private forward = { rotationDeg: 0, score: 0 };
+    private backward = { rotationDeg: 0, score: 0 };
+
+    get isCalibrated(): boolean {
+        return this.forward.rotationDeg + this.backward.rotationDeg >= MIN_CALIBRATION_ROTATION_DEG;
+    }
 
     append(block: MotionBlock): void {
         const blockIndex = this.endIndex;
@@ -54,7 +65,9 @@ export class LimbSignal {
         }
         this.appendRate(block.angularVelocity, blockIndex);
         this.appendAcceleration(block.acceleration, blockIndex);
-        this.updateDirection(blockIndex);
+        const firstScoredIndex = Math.max(blockIndex, this.startIndex + 3 * this.lag);
+        this.scoreEvents(firstScoredIndex);
+        this.updateDirection(firstScoredIndex);
     }
 
     private appendRate(values: Float32Array, blockIndex: number): void {
@@ -80,29 +93,40 @@ export class LimbSignal {
     }
 
     private appendAcceleration(values: Float32Array, blockIndex: number): void {
-        const { accelerationX, accelerationY, accelerationZ, shock, lag, endIndex, mask } = this;
-        const firstShockIndex = this.startIndex + 2 * lag;
+        const { accelerationX, accelerationY, accelerationZ, endIndex, mask } = this;
         for (let index = blockIndex, offset = 0; index < endIndex; index++, offset += 3) {
-            const current = index & mask;
-            const previous = (index - lag) & mask;
-            const earliest = (previous - lag) & mask;
-            const x = (accelerationX[current] = values[offset]);
-            const y = (accelerationY[current] = values[offset + 1]);
-            const z = (accelerationZ[current] = values[offset + 2]);
-            const shockX = x - 2 * accelerationX[previous] + accelerationX[earliest];
-            const shockY = y - 2 * accelerationY[previous] + accelerationY[earliest];
-            const shockZ = z - 2 * accelerationZ[previous] + accelerationZ[earliest];
-            shock[current] =
-                index < firstShockIndex ? 0 : shockX * shockX + shockY * shockY + shockZ * shockZ;
+            accelerationX[index & mask] = values[offset];
+            accelerationY[index & mask] = values[offset + 1];
+            accelerationZ[index & mask] = values[offset + 2];
         }
     }
 
-    private updateDirection(blockIndex: number): void {
-        const { axis, forward, backward, rate, shock, endIndex, mask } = this;
+    /** Multiplies the squared third difference of the rate and second difference of acceleration. */
+    private scoreEvents(startIndex: number): void {
+        const { accelerationX, accelerationY, accelerationZ, rate, rateError, eventScore } = this;
+        const { lag, endIndex, mask } = this;
+        for (let index = startIndex; index < endIndex; index++) {
+            const now = index & mask;
+            const lag1 = (now - lag) & mask;
+            const lag2 = (lag1 - lag) & mask;
+            const lag3 = (lag2 - lag) & mask;
+            const error = rate[now] - 3 * (rate[lag1] - rate[lag2]) - rate[lag3];
+            const x = accelerationX[now] - 2 * accelerationX[lag1] + accelerationX[lag2];
+            const y = accelerationY[now] - 2 * accelerationY[lag1] + accelerationY[lag2];
+            const z = accelerationZ[now] - 2 * accelerationZ[lag1] + accelerationZ[lag2];
+            rateError[now] = error < 0 ? -error : error;
+            eventScore[now] =
+                (error * error + SQUARED_RATE_NOISE) *
+                (x * x + y * y + z * z + SQUARED_ACCELERATION_NOISE);
+        }
+    }
+
+    private updateDirection(startIndex: number): void {
+        const { axis, forward, backward, rate, eventScore, endIndex, mask } = this;
         const { accelerationX, accelerationY, accelerationZ } = this;
         const samplePeriodS = this.samplePeriodMs / 1000;
         let blockRotationDeg = 0;
-        for (let index = blockIndex; index < endIndex; index++) {
+        for (let index = startIndex; index < endIndex; index++) {
             const position = index & mask;
             const value = rate[position];
             const magnitude = value < 0 ? -value : value;
@@ -113,15 +137,16 @@ export class LimbSignal {
             const x = accelerationX[position];
             const y = accelerationY[position];
             const z = accelerationZ[position];
-            evidence.shock += shock[position] + LOAD_WEIGHT * (x * x + y * y + z * z);
+            const isLoaded = x * x + y * y + z * z > LOADED_SQUARED_ACCELERATION;
+            evidence.score += eventScore[position] + (isLoaded ? MIN_EVENT_SCORE : 0);
             blockRotationDeg += rotationDeg;
         }
 
         const retention = 1 / (1 + blockRotationDeg / CALIBRATION_MEMORY_DEG);
         forward.rotationDeg *= retention;
-        forward.shock *= retention;
+        forward.score *= retention;
         backward.rotationDeg *= retention;
-        backward.shock *= retention;
+        backward.score *= retention;
 
         const isReversed = this.isDirectionReversed();
         const axisFactor = isReversed ? -retention : retention;
@@ -129,19 +154,17 @@ export class LimbSignal {
         axis.y *= axisFactor;
         axis.z *= axisFactor;
         if (isReversed) [this.forward, this.backward] = [backward, forward];
-        const isCalibrated =
-            forward.rotationDeg + backward.rotationDeg >= MIN_CALIBRATION_ROTATION_DEG;
-        if (isReversed || !isCalibrated) this.startIndex = endIndex;
+        if (isReversed) this.startIndex = endIndex;
     }
 
-    /** The forward swing is the direction with more rotation per unit of shock. */
+    /** The forward swing is the direction with more rotation per unit of event score. */
     private isDirectionReversed(): boolean {
         const { forward, backward } = this;
         // The shared term keeps a direction in which the limb barely moves from looking smooth.
-        const sharedShock = 1 + (forward.shock + backward.shock) / 4;
+        const sharedScore = 1 + (forward.score + backward.score) / 4;
         return (
-            backward.rotationDeg / (backward.shock + sharedShock) >
-            (DIRECTION_HYSTERESIS_RATIO * forward.rotationDeg) / (forward.shock + sharedShock)
+            backward.rotationDeg / (backward.score + sharedScore) >
+            (DIRECTION_HYSTERESIS_RATIO * forward.rotationDeg) / (forward.score + sharedScore)
         );
     }
 }

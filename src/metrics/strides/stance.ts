@@ -1,4 +1,6 @@
-import { SIGNAL_CAPACITY, type LimbSignal } from './limb-signal';
+import clamp from 'lodash/clamp';
+
+import { MIN_EVENT_SCORE, type LimbSignal } from './limb-signal';
 
 /** Fractional sample indexes. */
 export interface Stance {
@@ -6,93 +8,90 @@ export interface Stance {
     hoofOffIndex: number;
 }
 
+interface Peak {
+    index: number;
+    score: number;
+}
+
 /** The shortest contact of a racehorse is about 60 ms. */
-const MIN_CONTACT_MS = 42;
+const MIN_CONTACT_MS = 38;
 /** Stance takes at least this fraction of the time between two forward swings. */
-const MIN_CONTACT_FRACTION = 0.2;
-/** An event's response peaks within this many difference lags of its onset. */
+const MIN_CONTACT_FRACTION = 0.15;
+/** The third difference responds to an event for this many lags. */
 const RESPONSE_LAG_COUNT = 3;
 /** An event begins where its response reaches this fraction of its peak. */
 const ONSET_FRACTION = 0.25;
-/** Noise levels, which keep one silent instrument from cancelling the other. */
-const SQUARED_RATE_NOISE = 20 ** 2;
-const SHOCK_NOISE = 1;
-/** Where no event scores above this, the nearest reversal of rotation is used instead. */
-const MIN_EVENT_SCORE = 10 * SQUARED_RATE_NOISE * SHOCK_NOISE;
+/** A weak response must also leave the noise, or else reach this larger fraction of its peak. */
+const RATE_ERROR_NOISE_DEG_PER_S = 35;
+const WEAK_ONSET_FRACTION = 0.7;
 
 /** Returns how many samples `findStance` reads on each side of its range. */
 export function getStanceMargin({ lag }: LimbSignal): number {
-    return (RESPONSE_LAG_COUNT + 1) * lag;
+    return (RESPONSE_LAG_COUNT + 2) * lag;
 }
 
-/** Returns how far the rate departs from the parabola through its three preceding values. */
-function getRateError({ rate, lag, mask }: LimbSignal, index: number): number {
-    return Math.abs(
-        rate[index & mask] -
-            3 * (rate[(index - lag) & mask] - rate[(index - 2 * lag) & mask]) -
-            rate[(index - 3 * lag) & mask],
-    );
-}
-
-const eventScores = new Float32Array(SIGNAL_CAPACITY);
-
-/** Scores each sample by how abruptly both rotation and acceleration change at it. */
-function scoreEvents(
-    { rate, shock, lag, mask }: LimbSignal,
-    startIndex: number,
-    endIndex: number,
-): void {
-    for (let index = startIndex; index < endIndex; index++) {
-        // `getRateError`, inlined because this loop runs for most samples.
-        const error =
-            rate[index & mask] -
-            3 * (rate[(index - lag) & mask] - rate[(index - 2 * lag) & mask]) -
-            rate[(index - 3 * lag) & mask];
-        eventScores[index & mask] =
-            (error * error + SQUARED_RATE_NOISE) * (shock[index & mask] + SHOCK_NOISE);
-    }
-}
-
-/** Raises the scores where the limb stops and resumes rotating forward. */
-function scoreReversals({ rate, mask }: LimbSignal, startIndex: number, endIndex: number): void {
+/** Returns the indexes at which the limb stops and resumes rotating forward. */
+function findReversals({ rate, mask }: LimbSignal, startIndex: number, endIndex: number): number[] {
     let stopIndex = startIndex;
     while (stopIndex < endIndex && rate[stopIndex & mask] > 0) stopIndex += 1;
     let resumeIndex = endIndex;
     while (resumeIndex > stopIndex && rate[(resumeIndex - 1) & mask] > 0) resumeIndex -= 1;
-    eventScores[stopIndex & mask] += MIN_EVENT_SCORE;
-    eventScores[resumeIndex & mask] += MIN_EVENT_SCORE;
+    return [stopIndex, resumeIndex];
 }
 
+/** Returns the strongest event of a range or, where there is only noise, a reversal within it. */
 function findPeak(
-    { mask }: LimbSignal,
+    { eventScore, mask }: LimbSignal,
     startIndex: number,
     endIndex: number,
-): { index: number; score: number } {
-    let peakIndex = startIndex;
-    let peakScore = 0;
+    reversalIndexes: number[],
+): Peak | null {
+    let peakIndex = reversalIndexes.find((index) => index >= startIndex && index < endIndex);
+    let peakScore = MIN_EVENT_SCORE;
     for (let index = startIndex; index < endIndex; index++) {
-        const score = eventScores[index & mask];
+        const score = eventScore[index & mask];
         if (score > peakScore) {
             peakIndex = index;
             peakScore = score;
         }
     }
-    return { index: peakIndex, score: peakScore };
+    return peakIndex === undefined ? null : { index: peakIndex, score: peakScore };
 }
 
-/** Interpolates the moment at which the gyroscope began the response that peaks at `peakIndex`. */
-function findOnset(signal: LimbSignal, peakIndex: number): number {
-    const startIndex = peakIndex - RESPONSE_LAG_COUNT * signal.lag;
-    const errors: number[] = [];
-    for (let index = startIndex; index <= peakIndex + signal.lag; index++) {
-        errors.push(getRateError(signal, index));
+/** Interpolates where the gyroscope's response begins, because impact leaves the limb ringing. */
+function timeHoofOn({ rateError, lag, mask }: LimbSignal, peak: Peak): number {
+    const startIndex = peak.index - RESPONSE_LAG_COUNT * lag;
+    let maxError = 0;
+    for (let index = startIndex; index <= peak.index + lag; index++) {
+        maxError = Math.max(maxError, rateError[index & mask]);
     }
-    const threshold = ONSET_FRACTION * Math.max(...errors);
-    const offset = errors.findIndex((error) => error >= threshold);
-    if (offset === 0) return startIndex;
-    return (
-        startIndex + offset - (errors[offset] - threshold) / (errors[offset] - errors[offset - 1])
+    const threshold = clamp(
+        RATE_ERROR_NOISE_DEG_PER_S,
+        ONSET_FRACTION * maxError,
+        WEAK_ONSET_FRACTION * maxError,
     );
+    let index = startIndex;
+    while (rateError[index & mask] < threshold) index += 1;
+    if (index === startIndex) return index;
+    const error = rateError[index & mask];
+    return index - (error - threshold) / (error - rateError[(index - 1) & mask]);
+}
+
+/** Takes the centroid of the gyroscope's response, less the delay of the third difference. */
+function timeHoofOff({ rateError, lag, mask }: LimbSignal, peak: Peak): number {
+    let centerIndex = peak.index;
+    for (let index = peak.index - lag; index <= peak.index + lag; index++) {
+        if (rateError[index & mask] > rateError[centerIndex & mask]) centerIndex = index;
+    }
+    const delay = (RESPONSE_LAG_COUNT * lag) / 2;
+    let errorSum = 0;
+    let momentSum = 0;
+    for (let offset = -Math.floor(delay); offset <= delay; offset++) {
+        const error = rateError[(centerIndex + offset) & mask];
+        errorSum += error;
+        momentSum += error * offset;
+    }
+    return centerIndex + (errorSum === 0 ? 0 : momentSum / errorSum) - delay;
 }
 
 /**
@@ -106,23 +105,36 @@ export function findStance(
     startIndex: number,
     endIndex: number,
 ): Stance | null {
-    const minContactSamples = Math.round(
+    const minContactSampleCount = Math.round(
         Math.max(
             MIN_CONTACT_MS / signal.samplePeriodMs,
             MIN_CONTACT_FRACTION * (endIndex - startIndex),
         ),
     );
-    const searchEndIndex = endIndex + RESPONSE_LAG_COUNT * signal.lag;
-    scoreEvents(signal, startIndex, searchEndIndex);
-    scoreReversals(signal, startIndex, endIndex);
-    const strongest = findPeak(signal, startIndex, searchEndIndex);
-    const earlier = findPeak(signal, startIndex, strongest.index - minContactSamples + 1);
-    const later = findPeak(signal, strongest.index + minContactSamples, searchEndIndex);
-    if (earlier.score === 0 && later.score === 0) return null;
+    const searchEndIndex = endIndex + 2 * signal.lag;
+    const reversals = findReversals(signal, startIndex, endIndex);
+    const strongest = findPeak(signal, startIndex, searchEndIndex, reversals);
+    if (strongest === null) return null;
+    const earlier = findPeak(
+        signal,
+        startIndex,
+        strongest.index - minContactSampleCount + 1,
+        reversals,
+    );
+    const later = findPeak(
+        signal,
+        strongest.index + minContactSampleCount,
+        searchEndIndex,
+        reversals,
+    );
+    const isHoofOnStrongest = (later?.score ?? 0) >= (earlier?.score ?? 0);
+    const hoofOn = isHoofOnStrongest ? strongest : earlier;
+    const hoofOff = isHoofOnStrongest ? later : strongest;
+    if (hoofOn === null || hoofOff === null) return null;
 
-    const [hoofOn, hoofOff] =
-        later.score >= earlier.score ? [strongest, later] : [earlier, strongest];
-    const hoofOnIndex = findOnset(signal, hoofOn.index);
-    const hoofOffIndex = findOnset(signal, hoofOff.index);
-    return hoofOffIndex - hoofOnIndex < minContactSamples ? null : { hoofOnIndex, hoofOffIndex };
+    const hoofOnIndex = timeHoofOn(signal, hoofOn);
+    const hoofOffIndex = timeHoofOff(signal, hoofOff);
+    return hoofOffIndex - hoofOnIndex < minContactSampleCount
+        ? null
+        : { hoofOnIndex, hoofOffIndex };
 }

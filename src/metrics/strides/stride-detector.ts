@@ -39,7 +39,7 @@ export function createStrideDetector(
         const { samplePeriodMs } = block;
         const isContinuous = swingEndIndex - 2 * getStanceMargin(signal) >= signal.startIndex;
         const intervalMs = (runStartIndex - swingEndIndex) * samplePeriodMs;
-        if (!isContinuous || intervalMs > MAX_SWING_INTERVAL_MS) return;
+        if (!signal.isCalibrated || !isContinuous || intervalMs > MAX_SWING_INTERVAL_MS) return;
         const stance = findStance(signal, swingEndIndex, runStartIndex);
         if (stance === null) return;
 
