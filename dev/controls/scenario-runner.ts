@@ -3,7 +3,6 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { RecorderPhase, RecorderState } from '@/recording/types';
 
 import type { FakeServices } from '../fakes';
-import { watchSetting } from '../fakes/settings';
 import { HOME_COURSE, type Course } from '../simulator/course';
 import { SCENARIOS, type Scenario } from '../simulator/scenarios';
 import { COOL_DOWN_WALK, type Workout } from '../simulator/workouts';
@@ -52,11 +51,6 @@ export function createScenarioRunner(
         if (phase === 'draft') returnToStart();
     }
 
-    watchSetting(
-        settings,
-        (state) => state.scenario,
-        () => devState.setState({ raceRunner: null }),
-    );
     devState.subscribe((state, previousState) => {
         const isLive = state.scenarioStartWallTimeMs !== null;
         if (state.raceRunner !== previousState.raceRunner && !isLive) returnToStart();

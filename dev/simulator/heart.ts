@@ -8,7 +8,7 @@ const DEMAND_BPM: Curve = [[0, 0], [1.5, 40], [3.6, 78], [6.5, 112], [13.7, 167]
 /** The share of demand above a walk that builds and decays slowly, like an oxygen debt. */
 const SLOW_SHARE = 0.26;
 const WALK_DEMAND_BPM = 40;
-const TIME_CONSTANTS_S = { fastRise: 8, fastDecay: 30, slowRise: 20, slowDecay: 240 };
+const TIME_CONSTANTS_S = { fastRise: 8, fastDecay: 40, slowRise: 20, slowDecay: 240 };
 /** Second-degree AV block, which is normal in a fit horse at rest. */
 const DROPPED_BEAT_PROBABILITY = 0.012;
 const DROPPED_BEAT_MAX_BPM = 45;

@@ -38,13 +38,10 @@ async function authenticate(
     path: '/auth/signup' | '/auth/login',
     credentials: Credentials,
 ): Promise<SeedAccount> {
-    let token: string | null = null;
-    const api = createApiClient({
-        baseUrl: apiUrl,
-        fetch: fetchWithRetry,
-        getToken: async () => token,
-    });
-    ({ token } = await unwrapResponse(api.POST(path, { body: credentials })));
+    const connection = { baseUrl: apiUrl, fetch: fetchWithRetry };
+    const anonymousApi = createApiClient({ ...connection, getToken: async () => null });
+    const { token } = await unwrapResponse(anonymousApi.POST(path, { body: credentials }));
+    const api = createApiClient({ ...connection, getToken: async () => token });
     return { ...credentials, apiUrl, token, api };
 }
 

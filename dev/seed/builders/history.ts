@@ -7,8 +7,7 @@ import { uploadSession } from '@/api/upload-session';
 import { analyzeRecording, createManualMetrics } from '@/metrics/analyze-recording';
 import { RECOVERY_DURATION_MS } from '@/metrics/constants';
 import { addDays } from '@/metrics/dates';
-import type { Intensity } from '@/metrics/load';
-import type { Recording } from '@/metrics/types';
+import type { Intensity, Recording } from '@/metrics/types';
 import { decodeHeartRateMeasurement } from '@/sensors/gatt/heart-rate-measurement';
 
 import { simulateSession, type SessionOptions } from '../../simulator/simulate-session';
