@@ -8,14 +8,11 @@ import { useFormat } from '@/hooks/use-format';
 import { useRecentHistory } from '@/hooks/use-history';
 import { useHorse } from '@/hooks/use-records';
 import { usePendingState } from '@/hooks/use-sync';
-import { formatDuration, joinFacts } from '@/locale';
-import { findTimedDistance } from '@/metrics/bests';
+import { describeWork, joinFacts } from '@/locale';
 import { getSymmetryFlag } from '@/metrics/strides';
+import { findTimedDistance } from '@/metrics/timed-distances';
 
-import { formatMeasuredTime } from '../figures';
-
-/** The last 600 m, or the last 3 furlongs. */
-const CLOSING_SECTIONAL_COUNT = 3;
+import { formatMeasuredTime, MAIN_CLOSING_SECTIONAL_COUNT } from '../figures';
 
 function useIsUneven({ id, horseId, metrics }: Session): boolean {
     const { workload } = useRecentHistory(horseId);
@@ -25,30 +22,21 @@ function useIsUneven({ id, horseId, metrics }: Session): boolean {
 }
 
 export function FinishedSessionRow({ session }: { session: Session }): ReactElement {
-    const { t } = useTranslation(['live', 'common']);
+    const { t } = useTranslation('live');
     const format = useFormat();
     const horse = useHorse(session.horseId);
     const pendingState = usePendingState('sessions', session.id);
     const isUneven = useIsUneven(session);
 
-    const { distanceM, durationMs, closingTimes } = session.metrics;
-    const closingTime = findTimedDistance(
-        closingTimes,
-        CLOSING_SECTIONAL_COUNT * format.sectionalLengthM,
-    );
-    const amount =
-        distanceM === null ? formatDuration(durationMs) : format.formatDistance(distanceM);
-    const detail = closingTime
-        ? t('closingTime', {
-              distance: format.formatDistance(closingTime.distanceM),
-              time: formatMeasuredTime(closingTime),
-          })
-        : t(`common:workType.${session.workType}`).toLowerCase();
+    const closingDistanceM = MAIN_CLOSING_SECTIONAL_COUNT * format.sectionalLengthM;
+    const closingTime = findTimedDistance(session.metrics.closingTimes, closingDistanceM);
+    const closingText =
+        closingTime && t(`closingTime.${format.units}`, { time: formatMeasuredTime(closingTime) });
 
     return (
         <Row
             title={horse?.name ?? ''}
-            subtitle={joinFacts(amount, detail)}
+            subtitle={joinFacts(describeWork(session, format), closingText)}
             right={
                 <HStack gap={2}>
                     {isUneven && <Badge tone="danger" label={t('uneven')} />}

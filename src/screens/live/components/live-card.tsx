@@ -13,6 +13,7 @@ import { useTrack } from '@/hooks/use-records';
 import type { BoardSession } from '@/live/board';
 import { formatCountdown, formatDuration, formatElapsed, formatNumber, joinFacts } from '@/locale';
 
+import { formatPosition } from '../../sensors/sensor-text';
 import { formatMeasuredTime, getSectionals } from '../figures';
 
 const styles = StyleSheet.create({
@@ -45,7 +46,7 @@ function Warnings({ session: { readings, staleAgeMs } }: SessionProps): ReactEle
                     key={limb}
                     tone="warning"
                     icon={BluetoothOff}
-                    label={limb === null ? t('girthLost') : t('fetlockLost', { limb })}
+                    label={t('sensorLost', { sensor: formatPosition(limb) })}
                 />
             ))}
         </HStack>

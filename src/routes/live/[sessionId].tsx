@@ -1,0 +1,3 @@
+import { LiveHorseScreen } from '@/screens/live/live-horse-screen';
+
+export default LiveHorseScreen;
