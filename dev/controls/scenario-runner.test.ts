@@ -70,3 +70,13 @@ test("a loaded race sets the horse's path and speed", () => {
 
     expect(getDistanceM(horse.getCurrentFix(), points[60])).toBeLessThan(20);
 });
+
+test('the horse stands while an event log plays', () => {
+    const { clock, horse, devState, recorderStore } = launch();
+    devState.setState({ logPlayback: { text: '', firstEventIndex: 0, wallShiftMs: 0 } });
+
+    recorderStore.setState({ phase: 'live' });
+    clock.advance(30_000);
+
+    expect(horse.getState().distanceM).toBe(0);
+});

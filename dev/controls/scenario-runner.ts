@@ -23,7 +23,9 @@ export function createScenarioRunner(
     devState: DevStateStore,
 ): ScenarioRunner {
     function getScenario(): Omit<Scenario, 'label'> & { course: Course } {
-        const { raceRunner } = devState.getState();
+        const { raceRunner, logPlayback } = devState.getState();
+        // The horse stands during an event log, so that no simulated stride mixes with its data.
+        if (logPlayback) return { workout: [], course: HOME_COURSE };
         return raceRunner
             ? createRaceScenario(raceRunner)
             : { ...SCENARIOS[settings.getState().scenario], course: HOME_COURSE };

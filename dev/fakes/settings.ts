@@ -41,7 +41,7 @@ export interface FakeSettings {
 
 export type SettingsStore = StoreApi<FakeSettings>;
 
-export const DEFAULT_SETTINGS: FakeSettings = {
+const DEFAULT_SETTINGS: FakeSettings = {
     scenario: 'fullWork',
     clockSpeed: 1,
     platform: 'ios',

@@ -4,17 +4,17 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { SegmentedControl, Text, VStack } from '@/components';
 
-import { AccountsTab } from './accounts-tab';
+import { FaultsTab } from './faults-tab';
 import { HorseTab } from './horse-tab';
+import { LoginsTab } from './logins-tab';
 import { OutputTab } from './output-tab';
 import { PhoneTab } from './phone-tab';
-import { SensorsTab } from './sensors-tab';
 
 const TABS = [
     { label: 'Horse', Content: HorseTab },
-    { label: 'Faults', Content: SensorsTab },
+    { label: 'Faults', Content: FaultsTab },
     { label: 'Phone', Content: PhoneTab },
-    { label: 'Logins', Content: AccountsTab },
+    { label: 'Logins', Content: LoginsTab },
     { label: 'Output', Content: OutputTab },
 ];
 
@@ -25,7 +25,7 @@ const styles = StyleSheet.create((theme) => ({
 export function Panel(): ReactElement {
     const isSignedIn = firstlotDev.runtime.account.store.getState().user !== null;
     const [tabIndex, setTabIndex] = useState(() =>
-        isSignedIn ? 0 : TABS.findIndex((tab) => tab.Content === AccountsTab),
+        isSignedIn ? 0 : TABS.findIndex((tab) => tab.Content === LoginsTab),
     );
     const { Content } = TABS[tabIndex];
 

@@ -57,7 +57,7 @@ function Inbox(): ReactElement {
     );
 }
 
-export function AccountsTab(): ReactElement {
+export function LoginsTab(): ReactElement {
     return (
         <>
             <TestLogins />

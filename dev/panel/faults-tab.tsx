@@ -11,7 +11,7 @@ import { SettingChips, SettingSwitch } from './setting-controls';
 
 const SLOTS: SensorSlot[] = ['girth', ...LIMBS];
 
-export function SensorsTab(): ReactElement {
+export function FaultsTab(): ReactElement {
     const [offSensors, setOffSensors] = useSetting('offSensors');
 
     return (
