@@ -16,6 +16,9 @@ class InboxMessage(Schema):
 
 class FakeMailer:
     def __init__(self) -> None:
+        self.reset()
+
+    def reset(self) -> None:
         self.mode: FaultMode = "ok"
         self._messages: list[InboxMessage] = []
 

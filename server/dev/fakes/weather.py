@@ -30,6 +30,9 @@ class FakeWeatherService:
     """Answers in the Open-Meteo format, so the real client and parser run."""
 
     def __init__(self) -> None:
+        self.reset()
+
+    def reset(self) -> None:
         self.mode: FaultMode = "ok"
         self.fixed_weather: Weather | None = None
         self.last_request: httpx.Request | None = None
