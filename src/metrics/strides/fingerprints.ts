@@ -16,7 +16,7 @@ import { getMedianContactMs } from './median-contact';
 const MAX_RING_COUNT = 6;
 const MIN_RING_STRIDE_COUNT = 5;
 /** A larger group is sampled evenly, which bounds the time from Stop to Summary. */
-const MAX_RING_STRIDE_COUNT = 31;
+const MAX_RING_STRIDE_COUNT = 15;
 /** Above this fraction of saturated strides, a median load is only a lower bound. */
 const MAX_SATURATED_FRACTION = 0.2;
 const USUAL_SESSION_COUNT = 10;
@@ -59,7 +59,7 @@ export function buildFingerprint(strides: StrideEvent[]): LimbFingerprint {
 }
 
 /** Returns the limb's median load curve in g. */
-export function getFingerprintCurve(fingerprint: LimbFingerprint): number[] {
+function getFingerprintCurve(fingerprint: LimbFingerprint): number[] {
     return getMedianCurve(fingerprint.rings);
 }
 

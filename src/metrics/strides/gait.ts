@@ -2,7 +2,7 @@ import type { Gait } from '@/metrics/types';
 
 export type Lead = 'left' | 'right';
 
-export interface GaitClassification {
+interface GaitClassification {
     gait: Gait;
     /** `null` at walk and trot, and without a left and a right limb of one pair. */
     lead: Lead | null;

@@ -1,14 +1,8 @@
-export { getFingerprintCurve, getUsualCurves } from './fingerprints';
-export type { Lead } from './gait';
+export { getUsualCurves } from './fingerprints';
 export type { MotionBlock } from './motion-block';
-export { createStrideDetector, type StrideDetector } from './stride-detector';
+export { createStrideDetector } from './stride-detector';
 export { createStrideRateLookup, getStrideLengthM } from './stride-rate';
-export {
-    createStrideTracker,
-    type LiveStrideMetrics,
-    type StrideBalance,
-    type StrideTracker,
-} from './stride-tracker';
+export { createStrideTracker, type LiveStrideMetrics } from './stride-tracker';
 export {
     assessSymmetry,
     getDecidingComparison,
@@ -18,6 +12,5 @@ export {
 export {
     CONSECUTIVE_SESSION_THRESHOLD_PERCENT,
     getSymmetryFlag,
-    SINGLE_SESSION_THRESHOLD_PERCENT,
     type SymmetryFlag,
 } from './symmetry-flag';

@@ -15,7 +15,7 @@ export function mapLimbs<Value>(getValue: (limb: Limb) => Value): Record<Limb, V
 export function groupByLimb<Event extends { limb: Limb; timeMs: number }>(
     events: readonly Event[],
 ): Record<Limb, Event[]> {
-    return mapLimbs((limb) =>
-        events.filter((event) => event.limb === limb).sort((a, b) => a.timeMs - b.timeMs),
-    );
+    const eventsByLimb = mapLimbs((): Event[] => []);
+    for (const event of events) eventsByLimb[event.limb].push(event);
+    return mapLimbs((limb) => eventsByLimb[limb].sort((a, b) => a.timeMs - b.timeMs));
 }

@@ -6,7 +6,7 @@ import { findStance, getStanceMargin } from './stance';
 import { measureLoad } from './stance-load';
 import { MIN_STRIDE_PERIOD_MS } from './stride-rate';
 
-export interface StrideDetector {
+interface StrideDetector {
     addBlock(block: MotionBlock): void;
 }
 

@@ -1,6 +1,3 @@
-import sortedIndex from 'lodash/sortedIndex';
-import { mean, median } from 'simple-statistics';
-
 import type { StrideEvent } from '@/metrics/types';
 
 import { groupByLimb } from './limbs';
@@ -16,6 +13,9 @@ const MAX_PERIOD_DEVIATION = 0.15;
 /** A stride rate is the mean over this duration. */
 export const STRIDE_RATE_WINDOW_MS = 2500;
 const MIN_PERIOD_COUNT = 2;
+/** The lookup divides the window into a central bin and this many on each side. */
+const BIN_RADIUS = 2;
+const BIN_MS = STRIDE_RATE_WINDOW_MS / (2 * BIN_RADIUS + 1);
 
 /** Returns the time between two contacts of one limb, or `null` unless they are successive. */
 export function getStridePeriodMs(contact: Contact, nextContact: Contact): number | null {
@@ -26,11 +26,19 @@ export function getStridePeriodMs(contact: Contact, nextContact: Contact): numbe
 
 export function getMeanStrideRateHz(periodsMs: number[]): number | null {
     if (periodsMs.length < MIN_PERIOD_COUNT) return null;
-    const medianMs = median(periodsMs);
-    const regularPeriodsMs = periodsMs.filter(
-        (periodMs) => Math.abs(periodMs - medianMs) <= MAX_PERIOD_DEVIATION * medianMs,
-    );
-    return regularPeriodsMs.length < MIN_PERIOD_COUNT ? null : 1000 / mean(regularPeriodsMs);
+    const sortedPeriodsMs = new Float64Array(periodsMs).sort();
+    const medianMs = sortedPeriodsMs[Math.floor(periodsMs.length / 2)];
+    const maxDeviationMs = MAX_PERIOD_DEVIATION * medianMs;
+    let sumMs = 0;
+    let count = 0;
+    for (let index = 0; index < periodsMs.length; index++) {
+        const deviationMs = periodsMs[index] - medianMs;
+        if (deviationMs <= maxDeviationMs && deviationMs >= -maxDeviationMs) {
+            sumMs += periodsMs[index];
+            count += 1;
+        }
+    }
+    return count < MIN_PERIOD_COUNT ? null : (1000 * count) / sumMs;
 }
 
 export function getStrideLengthM(
@@ -46,24 +54,24 @@ export function getStrideLengthM(
 export function createStrideRateLookup(
     strides: readonly Contact[],
 ): (timeMs: number) => number | null {
-    const periods: { midTimeMs: number; periodMs: number }[] = [];
+    const periodsByBin = new Map<number, number[]>();
     for (const contacts of Object.values(groupByLimb(strides))) {
         for (let index = 1; index < contacts.length; index++) {
             const periodMs = getStridePeriodMs(contacts[index - 1], contacts[index]);
-            if (periodMs !== null) {
-                periods.push({ midTimeMs: contacts[index].timeMs - periodMs / 2, periodMs });
-            }
+            if (periodMs === null) continue;
+            const bin = Math.round((contacts[index].timeMs - periodMs / 2) / BIN_MS);
+            const periodsMs = periodsByBin.get(bin);
+            if (periodsMs) periodsMs.push(periodMs);
+            else periodsByBin.set(bin, [periodMs]);
         }
     }
-    periods.sort((a, b) => a.midTimeMs - b.midTimeMs);
-    const midTimesMs = periods.map((period) => period.midTimeMs);
-    const periodsMs = periods.map((period) => period.periodMs);
 
-    return (timeMs) =>
-        getMeanStrideRateHz(
-            periodsMs.slice(
-                sortedIndex(midTimesMs, timeMs - STRIDE_RATE_WINDOW_MS / 2),
-                sortedIndex(midTimesMs, timeMs + STRIDE_RATE_WINDOW_MS / 2),
-            ),
-        );
+    return (timeMs) => {
+        const centerBin = Math.round(timeMs / BIN_MS);
+        let periodsMs: number[] = [];
+        for (let bin = centerBin - BIN_RADIUS; bin <= centerBin + BIN_RADIUS; bin++) {
+            periodsMs = periodsMs.concat(periodsByBin.get(bin) ?? []);
+        }
+        return getMeanStrideRateHz(periodsMs);
+    };
 }

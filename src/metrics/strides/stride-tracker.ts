@@ -13,7 +13,7 @@ import {
     type Contact,
 } from './stride-rate';
 
-export interface StrideBalance {
+interface StrideBalance {
     pair: LimbPair;
     leftPercent: number;
     rightPercent: number;
@@ -27,7 +27,7 @@ export interface LiveStrideMetrics {
     balance: StrideBalance | null;
 }
 
-export interface StrideTracker {
+interface StrideTracker {
     /** Strides must be in time order within each limb. */
     addStride(stride: Contact): void;
     getLiveMetrics(timeMs: number, speedMs: number | null): LiveStrideMetrics;

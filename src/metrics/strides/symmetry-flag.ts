@@ -1,7 +1,7 @@
 /** Whether one session or several consecutive ones raised the flag. */
 export type SymmetryFlag = 'single' | 'consecutive';
 
-export const SINGLE_SESSION_THRESHOLD_PERCENT = 15;
+const SINGLE_SESSION_THRESHOLD_PERCENT = 15;
 export const CONSECUTIVE_SESSION_THRESHOLD_PERCENT = 10;
 const CONSECUTIVE_SESSION_COUNT = 3;
 

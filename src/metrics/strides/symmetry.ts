@@ -14,7 +14,7 @@ import { buildFingerprint, isLoadSaturated } from './fingerprints';
 import { groupByLimb, LIMB_PAIRS, PAIR_LIMBS } from './limbs';
 import { classifyStrides, type ClassifiedStride } from './paired-strides';
 
-export interface SymmetryInput {
+interface SymmetryInput {
     /** In any order. */
     strides: readonly StrideEvent[];
     getSpeedMs: (timeMs: number) => number | null;

@@ -4,7 +4,6 @@ import { movesenseDriver } from './movesense/driver';
 import type { MotionDriver } from './types';
 
 export { movesenseDriver };
-export type { MotionDriver, MotionListener } from './types';
 
 /** To support another sensor model, add its driver here. */
 const MOTION_DRIVERS: MotionDriver[] = [movesenseDriver];

@@ -5,7 +5,7 @@ export type BlockTiming = Pick<
     'startTimeMs' | 'samplePeriodMs' | 'sampleCount' | 'missingSampleCount'
 >;
 
-export interface SampleClock {
+interface SampleClock {
     /**
      * Writes the packet's timing to `timing`. Returns false when the packet must be discarded: it
      * is a duplicate, its size differs from the stream's, or the sample period is not yet known.

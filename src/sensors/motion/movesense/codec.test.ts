@@ -5,7 +5,7 @@ import { createImuDecoder, decodeStatus, encodeSubscribe, encodeUnsubscribe } fr
 const REFERENCE = 0x63;
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };
 
-const fromHex = (hex) => Uint8Array.from(Buffer.from(hex.replaceAll(' ', ''), 'hex'));
+const fromHex = (hex) => Uint8Array.from(hex.match(/\w\w/g), (byte) => parseInt(byte, 16));
 const SINGLE_SAMPLE = fromHex('0263 40E20100 0000803F000020C000001D41 0000C84200007AC30000003F');
 
 function createFragments(

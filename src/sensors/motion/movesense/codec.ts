@@ -2,7 +2,7 @@
 
 import { strToU8 } from 'fflate';
 
-export interface ImuPacket {
+interface ImuPacket {
     /** uint32 milliseconds since the sensor booted, for the first sample. */
     timestampMs: number;
     sampleCount: number;
