@@ -110,22 +110,34 @@ function decodeStrides(columns: Schemas['StrideColumns']): StrideEvent[] {
     const contacts = decodeColumn(columns.contactMsE1);
     const peakLoads = decodeColumn(columns.peakLoadGE2);
     const saturations = decodeColumn(columns.isSaturated);
-    const curvePoints = columns.loadCurve.map(decodeColumn);
+    const loadCurves = transposeColumns(columns.loadCurve.map(decodeColumn));
     return decodeColumn(columns.timeMs).map((timeMs, index) => ({
         timeMs,
         limb: columns.limb,
         contactMs: contacts[index] / CONTACT_SCALE,
         peakLoadG: peakLoads[index] / PEAK_LOAD_SCALE,
-        loadCurve: curvePoints.map((points) => points[index]),
+        loadCurve: loadCurves[index],
         isSaturated: saturations[index] === 1,
     }));
+}
+
+function transposeColumns(columns: number[][]): number[][] {
+    return columns[0].map((_value, rowIndex) => {
+        const row = new Array<number>(columns.length);
+        for (let columnIndex = 0; columnIndex < columns.length; columnIndex += 1) {
+            row[columnIndex] = columns[columnIndex][rowIndex];
+        }
+        return row;
+    });
 }
 
 function encodeColumn<Row>(rows: Row[], getValue: (row: Row) => number): number[] {
     const deltas = new Array<number>(rows.length);
     let previousValue = 0;
     for (let index = 0; index < rows.length; index += 1) {
-        const value = toInteger(getValue(rows[index]));
+        const rawValue = getValue(rows[index]);
+        // Most values are small integers already, and a call is costly without a JIT.
+        const value = (rawValue | 0) === rawValue ? rawValue : toInteger(rawValue);
         deltas[index] = value - previousValue;
         previousValue = value;
     }

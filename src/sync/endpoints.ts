@@ -1,8 +1,8 @@
-import { type ApiClient, unwrapResponse } from '@/api/client';
-import type { Schemas } from '@/api/types';
+import { unwrapResponse } from '@/api/client';
 import { uploadSession } from '@/api/upload-session';
 
 import type { ChangeTypes, WritableRecord, WritableResource } from './outbox-entry';
+import type { SyncRun } from './sync-engine';
 
 /** The calls that deliver one resource's outbox entries. A missing call cannot be made offline. */
 export interface ResourceEndpoints<Name extends WritableResource> {
@@ -14,7 +14,7 @@ export interface ResourceEndpoints<Name extends WritableResource> {
 export type Endpoints = { [Name in WritableResource]: ResourceEndpoints<Name> };
 
 /** A creation sends the whole local record; the server ignores the fields that it sets itself. */
-export function createEndpoints(api: ApiClient, stableId: string): Endpoints {
+export function createEndpoints({ api, stableId, services }: SyncRun): Endpoints {
     const query = { stableId };
     const params = { query };
     const getParams = (id: string): { query: typeof query; path: { id: string } } => ({
@@ -53,7 +53,7 @@ export function createEndpoints(api: ApiClient, stableId: string): Endpoints {
                 unwrapResponse(api.DELETE('/sensor-sets/{id}', { params: getParams(id) })),
         },
         sessions: {
-            create: (body: Schemas['SessionCreate']) => uploadSession(api, stableId, body),
+            create: (body) => uploadSession(api, stableId, body, services.lifecycle.isForeground),
             update: (id, body) =>
                 unwrapResponse(api.PATCH('/sessions/{id}', { params: getParams(id), body })),
             delete: (id) => unwrapResponse(api.DELETE('/sessions/{id}', { params: getParams(id) })),

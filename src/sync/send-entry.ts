@@ -7,9 +7,7 @@ import type { SyncRun } from './sync-engine';
 /** Makes the one request that `entry` needs next. Resolves to the record, or `null` once deleted. */
 export async function sendEntry(run: SyncRun, entry: OutboxEntry): Promise<Identified | null> {
     const { resource, recordId, created, changes, isDeleted } = entry;
-    const endpoints = createEndpoints(run.api, run.stableId)[
-        resource
-    ] as ResourceEndpoints<WritableResource>;
+    const endpoints = createEndpoints(run)[resource] as ResourceEndpoints<WritableResource>;
 
     if (isDeleted && endpoints.delete) {
         await endpoints.delete(recordId);

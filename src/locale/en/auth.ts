@@ -11,7 +11,7 @@ export const auth = {
     errors: {
         nameRequired: 'Enter your name.',
         tooLong: 'Use {{count}} characters or fewer.',
-        emailInvalid: 'Enter an e-mail address, like you@example.com.',
+        emailInvalid: 'Enter a full e-mail address.',
         passwordRequired: 'Enter your password.',
         passwordTooShort: 'Use at least {{count}} characters.',
         codeInvalid: 'Enter all {{count}} letters and numbers of the code.',

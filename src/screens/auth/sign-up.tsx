@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 import { z } from 'zod';
 
 import {
@@ -11,7 +12,7 @@ import {
     MIN_PASSWORD_LENGTH,
     newPasswordSchema,
 } from '@/account/schemas';
-import { AccentHeader, ChoiceField, Screen, TextField } from '@/components';
+import { AccentHeader, ChoiceField, Screen, TextField, VStack } from '@/components';
 import { useAccount } from '@/hooks/use-account';
 import { useFormSubmission } from '@/hooks/use-form-submission';
 
@@ -26,6 +27,8 @@ const signUpSchema = z.object({
     email: emailSchema,
     password: newPasswordSchema,
 });
+
+const styles = StyleSheet.create((theme) => ({ purpose: { paddingTop: theme.space(3) } }));
 
 export function SignUpScreen(): ReactElement {
     const { t } = useTranslation('auth');
@@ -49,13 +52,18 @@ export function SignUpScreen(): ReactElement {
             gap={4}
             footer={<SubmitFooter label={t('signUp.submit')} submission={submission} />}
         >
-            <ChoiceField
-                control={form.control}
-                name="purpose"
-                variant="segmented"
-                label={t('signUp.purpose')}
-                options={PURPOSES.map((value) => ({ value, label: t(`signUp.purposes.${value}`) }))}
-            />
+            <VStack style={styles.purpose}>
+                <ChoiceField
+                    control={form.control}
+                    name="purpose"
+                    variant="segmented"
+                    label={t('signUp.purpose')}
+                    options={PURPOSES.map((value) => ({
+                        value,
+                        label: t(`signUp.purposes.${value}`),
+                    }))}
+                />
+            </VStack>
             <TextField
                 control={form.control}
                 name="displayName"

@@ -19,6 +19,7 @@ const styles = StyleSheet.create((theme) => ({
         marginTop: -theme.space(2),
         backgroundColor: theme.colors.accent,
     },
+    wordmark: { fontSize: 56, lineHeight: 62, letterSpacing: -2.4 },
     titles: {
         zIndex: 1,
         gap: theme.space(1),
@@ -26,7 +27,7 @@ const styles = StyleSheet.create((theme) => ({
         paddingTop: theme.space(6),
     },
     // The titles overlap the illustration's empty sky, and its ground hides the hero's lower edge.
-    illustration: { aspectRatio: 390 / 200, marginTop: -theme.space(16), marginBottom: -1 },
+    illustration: { aspectRatio: 390 / 200, marginTop: -theme.space(10), marginBottom: -1 },
 }));
 
 /** The screen's header above a `BrandHero`: it keeps the accent behind the status bar. */
@@ -44,7 +45,7 @@ export function BrandHero(): ReactElement {
     return (
         <View style={styles.hero}>
             <View style={styles.titles}>
-                <Text role="heading" variant="title" color="onAccent">
+                <Text role="heading" variant="title" color="onAccent" style={styles.wordmark}>
                     {t('common:appName')}
                 </Text>
                 <Text variant="cardTitle" color="onAccent">
