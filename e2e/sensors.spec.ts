@@ -30,7 +30,7 @@ test('a kit paired on one phone connects on another', async ({
     await phone.pressButton('Pair Polar H10 8C4CAD2D');
     await phone.pressButton('Pair');
     await phone.pressButton('Pair Movesense 234530000102');
-    await page.getByRole('radio', { name: 'Right fore' }).click();
+    await page.getByRole('radio', { name: 'RF' }).click();
     await phone.pressButton('Pair');
     await expect(page.getByRole('button', { name: /^RF Movesense 0102/ })).toBeVisible();
     await expect(page.getByRole('img', { name: 'Waiting to sync' })).toHaveCount(0);
@@ -61,7 +61,7 @@ test('moving a sensor to an occupied leg swaps the two', async ({ page, phone, a
     await phone.pressButton(/^LF /);
 
     await page.getByRole('textbox', { name: 'Name' }).fill('Red guard');
-    await page.getByRole('radio', { name: 'Right fore' }).click();
+    await page.getByRole('radio', { name: 'RF' }).click();
     await phone.pressButton('Save');
 
     await expect(page.getByRole('button', { name: /^RF Red guard/ })).toBeVisible();

@@ -35,7 +35,7 @@ const logEventSchema = z.discriminatedUnion('type', [
         lat: z.number(),
         lon: z.number(),
         speedMs: z.number().nullable().default(null),
-        accuracyM: z.number(),
+        accuracyM: z.number().nullable(),
     }),
     baseSchema
         .extend({ type: z.literal('heart_rate'), payloadHex: payloadHexSchema })

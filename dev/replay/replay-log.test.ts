@@ -140,6 +140,16 @@ describe('location faults', () => {
         expectBaseTrace(await replaySession(cachedFixes, createTrace(), STOP));
     });
 
+    test('discards a run of cached fixes before the first fresh one', async () => {
+        const cachedFixes = range(5).map((second) => ({
+            ...createFix(second, -2000 + 16 * second),
+            timestamp: WALL_TIME_MS - 600_000 + second * 1000,
+        }));
+        const trace = range(64).map((second) => createFix(second + 5, 16 * second));
+
+        expectBaseTrace(await replaySession(cachedFixes, trace, { t: 68_000, type: 'stop' }));
+    });
+
     test('rejects a fix at latitude 0, longitude 0', async () => {
         const trace = createTrace();
         trace[30] = { ...trace[30], lat: 0, lon: 0 };
@@ -176,7 +186,7 @@ describe('location faults', () => {
         expectBaseTrace(await replaySession(createTrace(), repeatedFixes, STOP));
     });
 
-    test.each([-600_000, -20_000, 1500, 3_600_000])(
+    test.each([-600_000, -20_000, -5000, 1500, 3_600_000])(
         'accepts a receiver clock that is %d ms from the wall clock',
         async (skewMs) => {
             const trace = createTrace().map((fix) => ({

@@ -6,9 +6,11 @@ import type { LocationFix } from '@/services/location/types';
 
 /** A fix cannot be received before it is taken; this allows for clock error. */
 const MAX_FUTURE_MS = 500;
-/** This many successive batches that agree on another offset show that the offset has changed. */
+/** A new offset needs this many successive batches that agree on it within the tolerance. */
 const REANCHOR_BATCH_COUNT = 3;
-const REANCHOR_TOLERANCE_MS = 700;
+const REANCHOR_TOLERANCE_MS = 1200;
+/** They must also span half the change, up to this long, so that a few cached fixes do not count. */
+const MAX_REANCHOR_SPAN_MS = 10_000;
 
 export interface FixTimeline {
     /** A fix's timestamp minus its time from Start. */
@@ -39,10 +41,10 @@ function isValidFix(fix: LocationFix): fix is ValidFix {
     );
 }
 
-function continuesBatch(batch: Batch, previousBatch: Batch): boolean {
+function continuesBatches(batch: Batch, batches: Batch[]): boolean {
     return (
-        batch.newestTimestampMs - previousBatch.newestTimestampMs > REANCHOR_TOLERANCE_MS &&
-        Math.abs(batch.impliedOffsetMs - previousBatch.impliedOffsetMs) <= REANCHOR_TOLERANCE_MS
+        batch.newestTimestampMs > batches[batches.length - 1].newestTimestampMs &&
+        Math.abs(batch.impliedOffsetMs - batches[0].impliedOffsetMs) <= REANCHOR_TOLERANCE_MS
     );
 }
 
@@ -89,12 +91,16 @@ export function createFixTimeline(initialOffsetMs: number): FixTimeline {
     }
 
     function holdBatch(batch: Batch, timeMs: number): LocationSample[] {
-        const previousBatch = heldBatches.at(-1);
-        if (previousBatch && !continuesBatch(batch, previousBatch)) {
+        if (heldBatches.length > 0 && !continuesBatches(batch, heldBatches)) {
             return convertBatches(heldBatches.splice(0, heldBatches.length, batch), timeMs);
         }
         heldBatches.push(batch);
-        if (heldBatches.length < REANCHOR_BATCH_COUNT) {
+        const spanMs = batch.newestTimestampMs - heldBatches[0].newestTimestampMs;
+        const changeMs = Math.abs(batch.impliedOffsetMs - offsetMs);
+        if (
+            heldBatches.length < REANCHOR_BATCH_COUNT ||
+            spanMs < Math.min(changeMs / 2, MAX_REANCHOR_SPAN_MS)
+        ) {
             return [];
         }
         offsetMs = Math.max(...heldBatches.map((heldBatch) => heldBatch.impliedOffsetMs));

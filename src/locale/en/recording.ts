@@ -48,7 +48,7 @@ export const recording = {
         good: 'Good',
         weak: 'Weak',
         off: 'Off',
-        weakMessage: 'Sectionals may be out. Move into the open and wait a moment.',
+        weakMessage: 'GPS is weak. Sectionals may be out: move into the open and wait a moment.',
     },
     live: {
         minimise: 'Minimise',

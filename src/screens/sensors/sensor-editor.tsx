@@ -23,7 +23,7 @@ import { useFormSubmission } from '@/hooks/use-form-submission';
 import { useIsStableLoaded, useSensors } from '@/hooks/use-records';
 import { useSensorKit } from '@/hooks/use-sensor-kit';
 import { useStableActions } from '@/hooks/use-stable-actions';
-import { getOptions, i18n, joinFacts } from '@/locale';
+import { i18n, joinFacts } from '@/locale';
 import { LIMBS } from '@/metrics/types';
 import { findFreePosition, findSensorAt } from '@/sensors/kits';
 
@@ -34,6 +34,7 @@ import { createKitName } from './sensor-text';
 /** Not a valid record id, so it cannot collide with a kit's. */
 const NEW_KIT = 'new';
 const SERIAL_SUFFIX_LENGTH = 4;
+const LIMB_OPTIONS = LIMBS.map((limb) => ({ value: limb, label: limb }));
 
 const identitySchema = z.object({
     serialNumber: z.string().min(1),
@@ -133,7 +134,9 @@ function SensorForm({ identity, sensor }: SensorFormProps): ReactElement {
                     control={form.control}
                     name="limb"
                     label={t('editor.limb')}
-                    options={getOptions('limb')}
+                    variant="segmented"
+                    hint={limb ? t(`common:limb.${limb}`) : undefined}
+                    options={LIMB_OPTIONS}
                 />
             )}
             <ChoiceField

@@ -8,7 +8,9 @@ const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
 const uint16 = fc.integer({ min: 0, max: 0xffff });
 
 function decodeHex(hex) {
-    return decodeHeartRateMeasurement(Buffer.from(hex, 'hex'));
+    return decodeHeartRateMeasurement(
+        Uint8Array.from(hex.match(/../g) ?? [], (pair) => parseInt(pair, 16)),
+    );
 }
 
 describe('heart rate measurement', () => {
@@ -81,7 +83,7 @@ describe('battery level', () => {
 
 describe('device information', () => {
     test('ends at NUL padding', () => {
-        expect(decodeDeviceInformation(Buffer.from('8C4CAD2D\0\0'))).toBe('8C4CAD2D');
+        expect(decodeDeviceInformation(new TextEncoder().encode('8C4CAD2D\0\0'))).toBe('8C4CAD2D');
     });
 
     test('is null or printable for arbitrary bytes', () => {

@@ -22,15 +22,21 @@ const styles = StyleSheet.create((theme) => ({
 interface MapCardProps extends Pick<ComponentProps<typeof TrackMap>, 'trace' | 'sectionals'> {
     track: Track | null;
     distanceM: number | null;
+    /** Defaults to whether there is a distance. */
+    hasFix?: boolean;
 }
 
 /** The live map, in the height that its siblings leave. */
-export function MapCard({ track, distanceM, ...mapProps }: MapCardProps): ReactElement {
+export function MapCard({
+    track,
+    distanceM,
+    hasFix = distanceM !== null,
+    ...mapProps
+}: MapCardProps): ReactElement {
     const { t } = useTranslation('recording');
     const format = useFormat();
     const [height, setHeight] = useState(MIN_MAP_HEIGHT);
-    const label =
-        distanceM === null ? t('live.waitingForGps') : (track?.name ?? t('live.distance'));
+    const label = hasFix ? (track?.name ?? t('live.distance')) : t('live.waitingForGps');
 
     return (
         <View style={styles.card}>

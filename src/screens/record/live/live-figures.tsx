@@ -6,6 +6,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useLiveState, useRecorderState } from '@/hooks/use-recorder';
 import { NO_RECORDS, useTrack } from '@/hooks/use-records';
 import { formatNumber, measureStrideRate, MISSING_VALUE } from '@/locale';
+import { MAX_ACCURACY_M } from '@/metrics/constants';
 import type { Sectional } from '@/metrics/types';
 import { getSectionals } from '@/recording/cues';
 
@@ -48,10 +49,19 @@ export function LiveStrides(): ReactElement {
 
 export function LiveMap(): ReactElement {
     const track = useTrack(useRecorderState((state) => state.setup?.trackId));
+    const hasFix = useLiveState(
+        ({ gpsAccuracyM }) => gpsAccuracyM !== null && gpsAccuracyM <= MAX_ACCURACY_M,
+    );
     const trace = useLiveState(({ metrics }) => metrics?.trace);
     const distanceM = useLiveState(({ metrics }) => metrics?.distanceM ?? null);
     return (
-        <MapCard track={track} trace={trace} sectionals={useSectionals()} distanceM={distanceM} />
+        <MapCard
+            track={track}
+            trace={trace}
+            sectionals={useSectionals()}
+            distanceM={distanceM}
+            hasFix={hasFix}
+        />
     );
 }
 

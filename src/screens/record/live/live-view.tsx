@@ -3,15 +3,28 @@ import Square from 'lucide-react-native/icons/square';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 
-import { EmptyState, HoldButton, Notice, requestConfirmation, Screen, Text } from '@/components';
+import {
+    Button,
+    EmptyState,
+    HoldButton,
+    Notice,
+    requestConfirmation,
+    Screen,
+    Text,
+    VStack,
+} from '@/components';
 import { useLiveState, useRecorder, useRecorderState } from '@/hooks/use-recorder';
 import { formatElapsed } from '@/locale';
 import { MIN_SESSION_DURATION_MS } from '@/recording/constants';
 
 import { FigureRow } from '../components/hero-figures';
 import { ScreenAwakeNotice, SessionHeader } from '../components/session-header';
+import { useDensity } from '../use-density';
 import { LiveHeartRate, LiveMap, LiveSectionals, LiveSpeed, LiveStrides } from './live-figures';
+
+const styles = StyleSheet.create({ course: { flexGrow: 1 } });
 
 function ElapsedTime(): ReactElement {
     const { t } = useTranslation('recording');
@@ -46,19 +59,27 @@ function StationaryPrompt(): ReactElement | null {
     const recorder = useRecorder();
     const isDue = useRecorderState((state) => state.isStationaryPromptDue);
     return isDue ? (
-        <Notice
-            tone="warning"
-            icon={Timer}
-            title={t('stationary.title')}
-            message={t('stationary.message')}
-            action={{ label: t('live.keepRecording'), onPress: recorder.dismissStationaryPrompt }}
-        />
+        <VStack gap={2}>
+            <Notice
+                tone="warning"
+                icon={Timer}
+                title={t('stationary.title')}
+                message={t('stationary.message')}
+            />
+            <Button
+                size="large"
+                variant="secondary"
+                label={t('live.keepRecording')}
+                onPress={recorder.dismissStationaryPrompt}
+            />
+        </VStack>
     ) : null;
 }
 
 export function LiveView(): ReactElement {
     const { t } = useTranslation('recording');
     const recorder = useRecorder();
+    const density = useDensity();
     const hasLocation = useRecorderState(
         ({ locationStatus }) => locationStatus === 'active' || locationStatus === 'unknown',
     );
@@ -85,6 +106,7 @@ export function LiveView(): ReactElement {
 
     return (
         <Screen
+            gap={density === 'compact' ? 2 : 4}
             header={<LiveHeader hasLocation={hasLocation} />}
             footer={<HoldButton icon={Square} label={t('live.stop')} onHold={stopSession} />}
         >
@@ -96,10 +118,10 @@ export function LiveView(): ReactElement {
             {hasMotionSensors && <LiveStrides />}
             <ScreenAwakeNotice />
             {hasLocation ? (
-                <>
+                <VStack gap={2} style={styles.course}>
                     <LiveMap />
                     <LiveSectionals />
-                </>
+                </VStack>
             ) : (
                 <EmptyState
                     icon={MapPinOff}

@@ -6,7 +6,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, EmptyState, LoadingState, RowGroup, Screen, SwitchRow, Text } from '@/components';
+import {
+    Button,
+    EmptyState,
+    LoadingState,
+    Notice,
+    RowGroup,
+    Screen,
+    SwitchRow,
+    Text,
+} from '@/components';
 import { useIsRecording } from '@/hooks/use-account';
 import { usePermissions } from '@/hooks/use-permissions';
 import { usePreference, useSetPreferences } from '@/hooks/use-preferences';
@@ -19,6 +28,7 @@ import { useRuntime } from '@/runtime/runtime-provider';
 import { BluetoothNotice } from '../../sensors/bluetooth-notice';
 import { LocationNotice } from '../../sensors/location-notice';
 import { ChoiceRows } from './choice-rows';
+import { useIsGpsWeak } from './sensor-checks';
 import { SensorsSection } from './sensors-section';
 import { usePreparedSession, useSessionChoices, type SessionChoices } from './use-session-choices';
 
@@ -29,8 +39,10 @@ function StartButton(): ReactElement {
         useRecorderState((state) => state),
         useStore(useRuntime().sensorManager.store),
     );
+    const isGpsWeak = useIsGpsWeak();
     return (
         <>
+            {isGpsWeak && <Notice tone="warning" message={t('gps.weakMessage')} />}
             {refusal && (
                 <Text variant="detail" color="textMuted" align="center" aria-live="polite">
                     {t(`refusal.${refusal}`)}

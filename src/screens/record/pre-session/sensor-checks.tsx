@@ -115,6 +115,12 @@ export function FetlockChecks({ sensors }: { sensors: Sensor[] }): ReactElement 
     );
 }
 
+export function useIsGpsWeak(): boolean {
+    return useLiveState(
+        ({ gpsAccuracyM }) => gpsAccuracyM !== null && gpsAccuracyM > GOOD_ACCURACY_M,
+    );
+}
+
 export function GpsCheck(): ReactElement {
     const { t } = useTranslation('recording');
     const format = useFormat();
@@ -123,6 +129,7 @@ export function GpsCheck(): ReactElement {
         ({ locationStatus }) => locationStatus === 'denied' || locationStatus === 'failed',
     );
     const accuracyM = useLiveState((state) => state.gpsAccuracyM);
+    const isWeak = useIsGpsWeak();
     const rowProps = { icon: Satellite, title: t('gps.title') };
 
     if (isOff) {
@@ -137,24 +144,16 @@ export function GpsCheck(): ReactElement {
     if (accuracyM === null) {
         return <Row {...rowProps} subtitle={t(isPrepared ? 'gps.searching' : 'gps.waiting')} />;
     }
-    const isWeak = accuracyM > GOOD_ACCURACY_M;
     return (
-        <VStack>
-            <Row
-                {...rowProps}
-                subtitle={t('gps.accuracy', { distance: format.formatLength(accuracyM) })}
-                right={
-                    <Badge
-                        tone={isWeak ? 'warning' : 'success'}
-                        label={t(isWeak ? 'gps.weak' : 'gps.good')}
-                    />
-                }
-            />
-            {isWeak && (
-                <VStack style={styles.warning}>
-                    <Notice isInset tone="warning" message={t('gps.weakMessage')} />
-                </VStack>
-            )}
-        </VStack>
+        <Row
+            {...rowProps}
+            subtitle={t('gps.accuracy', { distance: format.formatLength(accuracyM) })}
+            right={
+                <Badge
+                    tone={isWeak ? 'warning' : 'success'}
+                    label={t(isWeak ? 'gps.weak' : 'gps.good')}
+                />
+            }
+        />
     );
 }

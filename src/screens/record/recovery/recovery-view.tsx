@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import {
@@ -24,17 +24,14 @@ import type { HeartRateSample } from '@/metrics/types';
 import { getUsualRecovery, type UsualRecovery } from '@/metrics/usual-recovery';
 
 import { ScreenAwakeNotice, SessionHeader } from '../components/session-header';
+import { useDensity, type Density } from '../use-density';
 
-/** Below this window height the ring and chart shrink, so that nothing needs scrolling. */
-const COMPACT_WINDOW_HEIGHT = 780;
 const RING_SIZE = { regular: 240, compact: 164 };
 const CHART_HEIGHT = { regular: 132, compact: 100 };
 
 const styles = StyleSheet.create({
     countdown: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });
-
-type Density = keyof typeof RING_SIZE;
 
 function Countdown({ density }: { density: Density }): ReactElement {
     const { t } = useTranslation('recording');
@@ -133,7 +130,7 @@ function RecoveryProgress({ density }: { density: Density }): ReactElement | nul
 export function RecoveryView(): ReactElement {
     const { t } = useTranslation('recording');
     const recorder = useRecorder();
-    const density = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 'compact' : 'regular';
+    const density = useDensity();
     const peakHr = useLiveState(({ metrics }) => metrics?.peakHr ?? null);
     const hasScore = useLiveState(({ metrics }) => (metrics?.recovery?.score ?? null) !== null);
 
