@@ -5,6 +5,7 @@ from dev.database import migrate_database
 from dev.fakes.services import Fakes
 from dev.routes import create_dev_router
 from firstlot.app import create_app
+from firstlot.kit.garbage_collection import configure_garbage_collector
 from firstlot.settings import Settings
 
 
@@ -15,6 +16,7 @@ def create_dev_app() -> ASGIApp:
     fakes = Fakes()
     app = create_app(settings, fakes.create_services())
     app.include_router(create_dev_router(fakes))
+    configure_garbage_collector()
     # The browser preview has another origin. The phone app needs no CORS.
     return CORSMiddleware(
         app,

@@ -38,6 +38,13 @@ def test_unstorable_text_names_the_account_field(trainer, field, text):
 
 
 @UNSTORABLE_TEXTS
+def test_unstorable_text_names_the_session_field(trainer, horse_id, text):
+    body = create_recorded_body(horse_id) | {"notes": text}
+
+    assert get_error(post_unchecked(trainer, "/sessions", body)) == "validation_failed notes"
+
+
+@UNSTORABLE_TEXTS
 def test_unstorable_text_in_a_code_is_refused(trainer, text):
     assert post_unchecked(trainer, "/invites/redeem", {"code": text}).status_code == 422
 

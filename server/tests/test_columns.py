@@ -64,6 +64,12 @@ def test_columns_of_unequal_length_are_refused(rows, name):
         LocationColumns.model_validate(columns)
 
 
+@pytest.mark.parametrize("value", [2**53 + 2, -(10**400)])
+def test_integer_that_javascript_cannot_hold_is_refused(value):
+    with pytest.raises(ValidationError, match="magnitude"):
+        HeartRateColumns(time_ms=[0], bpm=[value])
+
+
 def test_too_many_rows_are_refused():
     column = [0] * (MAX_ROW_COUNT + 1)
 

@@ -3,6 +3,7 @@
 from fastapi import FastAPI
 
 from firstlot.app import create_app
+from firstlot.kit.garbage_collection import configure_garbage_collector
 from firstlot.kit.logs import configure_logging
 from firstlot.mail.mailer import SmtpMailer
 from firstlot.services import Services
@@ -23,4 +24,6 @@ def create_services(settings: ServiceSettings) -> Services:
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(Settings(), create_services(ServiceSettings()))
+    app = create_app(Settings(), create_services(ServiceSettings()))
+    configure_garbage_collector()
+    return app

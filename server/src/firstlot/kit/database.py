@@ -7,6 +7,7 @@ from typing import Annotated, TypeVar
 
 from anyio import CancelScope, to_thread
 from fastapi import BackgroundTasks, Depends, Request
+from pydantic_core import from_json, to_json
 from sqlalchemy import Engine, create_engine
 from sqlalchemy.orm import Session
 
@@ -18,6 +19,8 @@ ResultT = TypeVar("ResultT")
 MAX_TRANSACTION_COUNT = 15
 IDLE_CONNECTION_COUNT = 5
 CONNECT_TIMEOUT_S = 5
+# The timeout releases the locks of a process that has frozen or lost its network.
+CONNECTION_OPTIONS = "-c timezone=UTC -c idle_in_transaction_session_timeout=60s"
 
 
 def create_database_engine(database_url: str, *, max_overflow: int = 0) -> Engine:
@@ -27,7 +30,9 @@ def create_database_engine(database_url: str, *, max_overflow: int = 0) -> Engin
         max_overflow=max_overflow,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
+        json_serializer=to_json,
+        json_deserializer=from_json,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": CONNECTION_OPTIONS},
     )
 
 

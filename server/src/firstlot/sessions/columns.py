@@ -4,7 +4,9 @@ Every column is delta-encoded: the first element is a value, and each later elem
 difference from the previous value. The suffix `E<n>` marks a value multiplied by 10^n and rounded.
 """
 
+import math
 import zlib
+from contextlib import suppress
 from itertools import accumulate
 from typing import Annotated, Self
 
@@ -18,11 +20,22 @@ FORMAT_VERSION = 1
 COMPRESSION_LEVEL = 1
 MAX_ROW_COUNT = 200_000
 DEGREE_SCALE = 10**7
-MAX_DELTA = 2**32
+MAX_SAFE_INTEGER = 2**53 - 1
+
+
+def _validate_magnitude(deltas: list[int]) -> list[int]:
+    """Keep every element exact in JavaScript.
+
+    The Euclidean norm bounds all elements, at a quarter of the cost of checking each one.
+    """
+    with suppress(OverflowError):
+        if math.hypot(*deltas) <= MAX_SAFE_INTEGER:
+            return deltas
+    raise ValueError(f"The magnitude of the elements must be at most {MAX_SAFE_INTEGER}")
+
 
 Column = Annotated[
-    list[Annotated[int, Field(ge=-MAX_DELTA, le=MAX_DELTA)]],
-    Field(max_length=MAX_ROW_COUNT, fail_fast=True),
+    list[int], Field(max_length=MAX_ROW_COUNT, fail_fast=True), AfterValidator(_validate_magnitude)
 ]
 
 

@@ -2,12 +2,13 @@ from fastapi import APIRouter
 
 from firstlot.access import StaffAccess, UploadAccess
 from firstlot.kit.database import Database
+from firstlot.kit.fast_json import FastJsonRoute
 from firstlot.kit.schemas import PathId
 from firstlot.sessions import schemas, service, upload
 
 MAX_SESSION_BODY_BYTES = 16 * 1024 * 1024
 
-router = APIRouter(prefix="/sessions", tags=["sessions"])
+router = APIRouter(prefix="/sessions", tags=["sessions"], route_class=FastJsonRoute)
 
 
 @router.post("", status_code=201, max_body_size=MAX_SESSION_BODY_BYTES)
