@@ -7,6 +7,8 @@ export const LOW_READINESS_SCORE = 60;
 
 export interface HorseStatus extends Readiness {
     lastWorkedDate: string | null;
+    /** The horse is in work and its ACWR is above range. */
+    isOverloaded: boolean;
     /** The horse has a symmetry flag, a load above range or a low readiness score. */
     needsAttention: boolean;
 }
@@ -23,6 +25,7 @@ export function getHorseStatus(input: ReadinessInput, today: string): HorseStatu
         ...readiness,
         lastWorkedDate:
             findLast(input.workload, (row) => row.localDate <= today)?.localDate ?? null,
+        isOverloaded,
         needsAttention: symmetryFlag !== null || isOverloaded || isScoreLow,
     };
 }

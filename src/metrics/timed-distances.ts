@@ -75,11 +75,11 @@ export function getRollingBests(trace: Trace): TimedDistance[] {
     });
 }
 
-export function findTimedDistance(
-    times: readonly TimedDistance[],
+export function findTimedDistance<Time extends Pick<TimedDistance, 'distanceM'>>(
+    times: readonly Time[],
     distanceM: number,
-): TimedDistance | null {
-    const isMatch = (time: TimedDistance): boolean =>
+): Time | null {
+    const isMatch = (time: Time): boolean =>
         Math.abs(time.distanceM - distanceM) < DISTANCE_MATCH_TOLERANCE_M;
     return times.find(isMatch) ?? null;
 }

@@ -27,11 +27,12 @@ export function getUsualRecovery(
     const recent = sortBy(comparable, ({ startedAt }) => Date.parse(startedAt)).slice(
         -MAX_SESSION_COUNT,
     );
-    if (recent.length < MIN_SESSION_COUNT) {
-        return null;
-    }
+    return recent.length < MIN_SESSION_COUNT ? null : getMedianRecovery(recent);
+}
+
+export function getMedianRecovery(sessions: readonly HistorySession[]): UsualRecovery {
     function getMedian(getValue: (metrics: SessionMetrics) => number | null): number | null {
-        const values = recent.flatMap(({ metrics }) => getValue(metrics) ?? []);
+        const values = sessions.flatMap(({ metrics }) => getValue(metrics) ?? []);
         return values.length > 0 ? Math.round(median(values)) : null;
     }
     return {
@@ -43,6 +44,6 @@ export function getUsualRecovery(
             s240: getMedian(({ recoveryHr }) => recoveryHr.s240),
         },
         score: getMedian(({ recoveryScore }) => recoveryScore),
-        sessionCount: recent.length,
+        sessionCount: sessions.length,
     };
 }

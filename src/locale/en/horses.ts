@@ -120,9 +120,10 @@ export const horses = {
     },
     logWork: {
         title: 'Log work',
-        subtitle: 'Work done without sensors still counts towards load.',
+        subtitle: 'Work without sensors counts towards load.',
         horses: 'Horses',
         horsesRequired: 'Choose at least one horse.',
+        chooseHorses: 'Choose',
         chooseAll: 'Choose all in work',
         date: 'Date',
         workType: 'Work',

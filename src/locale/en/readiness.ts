@@ -33,8 +33,8 @@ export const readiness = {
     component: { hrv: 'Morning HRV', load: 'Training load', recovery: 'Last recovery' },
     hrv: {
         notTaken: 'Not taken today',
-        above: '{{percent}}% above usual',
-        below: '{{percent}}% below usual',
+        above: '{{percent}}%\u00a0above\u00a0usual',
+        below: '{{percent}}%\u00a0below\u00a0usual',
         same: 'as usual',
         baseline_one: '1 more to learn the usual',
         baseline_other: '{{count}} more to learn the usual',
@@ -47,8 +47,9 @@ export const readiness = {
     flag: {
         title: 'Uneven stride · {{day}}',
         single: 'The {{limb}} differed from the other side by {{percent}}%.',
-        consecutive: 'Three uneven sessions in a row, lastly {{percent}}% on the {{limb}}.',
-        unknownLimb: 'one leg',
+        consecutive:
+            'Three uneven sessions in a row. In the last, the {{limb}} differed by {{percent}}%.',
+        unknownLimb: 'affected leg',
         advice: 'This is not a diagnosis: consult your vet.',
         open: 'Open the session',
     },

@@ -53,7 +53,7 @@ export function HorseBadges({ horse, status }: HorseBadgesProps): ReactElement |
             {archived && <Badge label={t('badge.archived')} />}
             {!archived && isResting && <Badge label={t('badge.resting')} />}
             {activeStatus && !isResting && (
-                <LoadBadge acwr={activeStatus.acwr} isBrief={activeStatus.isPeaking} />
+                <LoadBadge acwr={activeStatus.acwr} isBrief={activeStatus.isPeaking || !!flag} />
             )}
             {activeStatus?.isPeaking && <Badge tone="info" label={t('badge.peaking')} />}
             {isReadOnly && <Badge icon={Lock} label={t('badge.readOnly')} />}

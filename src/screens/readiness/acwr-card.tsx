@@ -23,11 +23,11 @@ import type { ReadinessDay } from './readiness-history';
 const MIN_RATIO_DOMAIN = [0.5, 1.8];
 const RATIO_MARGIN = 0.1;
 const BANDS = [
-    { from: 0, to: ACWR_BAND_LIMITS.low, color: ACWR_TONES.low },
-    { from: ACWR_BAND_LIMITS.low, to: ACWR_BAND_LIMITS.inRange, color: ACWR_TONES.inRange },
-    { from: ACWR_BAND_LIMITS.inRange, to: ACWR_BAND_LIMITS.high, color: ACWR_TONES.high },
-    { from: ACWR_BAND_LIMITS.high, to: Infinity, color: ACWR_TONES.veryHigh },
-];
+    { from: 0, to: ACWR_BAND_LIMITS.low, color: 'alert' },
+    { from: ACWR_BAND_LIMITS.low, to: ACWR_BAND_LIMITS.inRange, color: 'success' },
+    { from: ACWR_BAND_LIMITS.inRange, to: ACWR_BAND_LIMITS.high, color: 'alert' },
+    { from: ACWR_BAND_LIMITS.high, to: Infinity, color: 'danger' },
+] as const;
 
 function BaselineCard({ dayCount }: { dayCount: number }): ReactElement {
     const { t } = useTranslation('readiness');
@@ -88,7 +88,7 @@ export function AcwrCard({ acwr, days, isResting }: AcwrCardProps): ReactElement
                 ]}
                 yTicks={Object.values(ACWR_BAND_LIMITS)}
                 formatY={(value) => formatNumber(value, 1)}
-                bands={BANDS}
+                bands={[...BANDS]}
                 series={[
                     {
                         points: days.map((day, x) => ({ x, y: day.ratio })),

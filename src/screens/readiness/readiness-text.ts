@@ -5,12 +5,11 @@ import { MIN_HRV_BASELINE_COUNT, PEAKING_SCORE, type HrvStatus } from '@/metrics
 type Verdict = 'flagged' | 'overloaded' | 'peaking' | 'high' | 'medium' | 'low' | 'none';
 
 /** A warning outranks the score, which can be high in spite of it. */
-function getVerdict({ score, symmetryFlag, acwr, components, isPeaking }: HorseStatus): Verdict {
+function getVerdict({ score, symmetryFlag, isOverloaded, isPeaking }: HorseStatus): Verdict {
     if (symmetryFlag) return 'flagged';
     if (score === null) return 'none';
     if (isPeaking) return 'peaking';
-    const isLoadRated = components.load !== null && acwr.state === 'ready';
-    if (isLoadRated && (acwr.band === 'high' || acwr.band === 'veryHigh')) return 'overloaded';
+    if (isOverloaded) return 'overloaded';
     if (score < LOW_READINESS_SCORE) return 'low';
     return score >= PEAKING_SCORE ? 'high' : 'medium';
 }

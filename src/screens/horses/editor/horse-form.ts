@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
-import { createNameSchema } from '@/account/schemas';
+import { createNameSchema, MAX_HORSE_NAME_LENGTH } from '@/account/schemas';
 import type { Horse, Stable } from '@/api/types';
 import { i18n } from '@/locale';
 
 // These limits are the server's.
-const MAX_NAME_LENGTH = 40;
 const MIN_FOAL_YEAR = 1970;
 export const MAX_NOTES_LENGTH = 10_000;
 
@@ -39,7 +38,10 @@ export function createHorseSchema(
 ): z.ZodType<HorseFormOutput, HorseFormValues> {
     const isValidYear = (text: string): boolean =>
         /^\d{4}$/.test(text) && Number(text) >= MIN_FOAL_YEAR && Number(text) <= currentYear;
-    const nameSchema = createNameSchema(i18n.t('horses:editor.nameRequired'), MAX_NAME_LENGTH);
+    const nameSchema = createNameSchema(
+        i18n.t('horses:editor.nameRequired'),
+        MAX_HORSE_NAME_LENGTH,
+    );
     return z.object({
         name: z
             .string()

@@ -17,11 +17,13 @@ import { HorseBadges } from '../horse-badges';
 import type { HorseEntry } from './horse-entries';
 
 const DAYS_PER_WEEK = 7;
+const AVATAR_SIZE = 42;
+const RING_SIZE = 52;
 
 const styles = StyleSheet.create((theme) => ({
     card: {
         marginBottom: theme.space(2),
-        paddingHorizontal: theme.space(4),
+        paddingHorizontal: theme.space(3.5),
         paddingVertical: theme.space(3.5),
     },
     name: { flexShrink: 1 },
@@ -48,7 +50,7 @@ function ReadinessRing({ status }: { status: HorseStatus | null }): ReactElement
     const isEstimate = score !== null && status?.missingComponents.length !== 0;
     return (
         <VStack align="center">
-            <ScoreRing score={score} label={t('card.readiness')} size={isEstimate ? 52 : 56} />
+            <ScoreRing score={score} label={t('card.readiness')} size={RING_SIZE} />
             {isEstimate && (
                 <Text variant="caption" color="textMuted">
                     {t('card.estimate')}
@@ -72,8 +74,8 @@ export const HorseCard = memo(function HorseCard({ entry, today }: HorseCardProp
     );
     return (
         <Card style={styles.card} onPress={() => router.push(`/horses/${horse.id}`)}>
-            <HStack gap={3}>
-                <Avatar name={horse.name} colour={horse.colour} />
+            <HStack gap={2.5}>
+                <Avatar name={horse.name} colour={horse.colour} size={AVATAR_SIZE} />
                 <VStack isFlexible gap={1}>
                     <VStack>
                         <HStack gap={1.5}>

@@ -108,6 +108,7 @@ function LogWorkForm({ horses }: { horses: Horse[] }): ReactElement {
                     name="horseIds"
                     label={t('logWork.horses')}
                     options={horses.map(createHorseOption)}
+                    placeholder={t('logWork.chooseHorses')}
                 >
                     <Button
                         variant="secondary"

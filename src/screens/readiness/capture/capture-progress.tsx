@@ -19,7 +19,7 @@ import type { HrvCaptureState } from '@/recording/hrv-capture';
 
 import { formatHrv } from '../readiness-text';
 
-const RING_SIZE = 220;
+const RING_SIZE = 240;
 const CHART_HEIGHT = 110;
 const CHARTED_BEAT_COUNT = 30;
 const QUALITY_TONES = { good: 'success', fair: 'warning', poor: 'danger' } as const;
@@ -77,7 +77,7 @@ export function CaptureProgress({ state, isConnected }: CaptureProgressProps): R
         <>
             <VStack align="center" justify="center" style={styles.ring}>
                 <ProgressRing progress={elapsedMs / HRV_DURATION_MS} size={RING_SIZE}>
-                    <Text role="timer" variant="figureLarge">
+                    <Text role="timer" variant="figureHero" maxFontSizeMultiplier={1}>
                         {formatCountdown(HRV_DURATION_MS - elapsedMs)}
                     </Text>
                     <Text variant="detail" color="textMuted">
