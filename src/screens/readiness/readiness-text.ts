@@ -67,7 +67,7 @@ export function describeLoad({ acwr }: HorseStatus, isResting: boolean): string 
 export function describeRecovery({ recoverySession }: HorseStatus, today: string): string {
     return recoverySession
         ? i18n.t('readiness:recovery.value', {
-              score: recoverySession.recoveryScore,
+              score: formatNumber(recoverySession.recoveryScore),
               day: formatDay(recoverySession.localDate, today),
           })
         : i18n.t('readiness:recovery.none');

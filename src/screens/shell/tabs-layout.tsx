@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { useRole } from '@/hooks/use-account';
+import { useNotificationTaps } from '@/hooks/use-notification-taps';
 
 import { SessionBar } from '../record/session-bar';
 import { CrashScreen } from './crash-screen';
@@ -9,6 +10,7 @@ import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactElement {
     const role = useRole();
+    useNotificationTaps();
     return (
         <Tabs
             screenOptions={{ headerShown: false }}

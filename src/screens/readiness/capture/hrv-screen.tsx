@@ -62,8 +62,9 @@ function Capture({ horse, girth }: { horse: Horse; girth: Sensor }): ReactElemen
     const { isConnected } = useSensorStatus(girth);
     const capture = useHrvCapture(horse.id, girth);
     const { state, saveError } = capture;
+    const result = state?.result ?? null;
     const isCapturing = state?.phase === 'capturing';
-    useUnsavedChangesGuard(isCapturing || (state?.phase === 'finished' && saveError !== null));
+    useUnsavedChangesGuard(isCapturing || (result !== null && saveError !== null));
 
     const instructions = reading
         ? `${t('capture.instructions')} ${t('capture.replaces', { value: formatNumber(reading.rmssdMs) })}`
@@ -73,19 +74,21 @@ function Capture({ horse, girth }: { horse: Horse; girth: Sensor }): ReactElemen
             title={t('capture.title')}
             footer={<CaptureFooter horseId={horse.id} capture={capture} />}
         >
-            {state?.result?.isAccepted ? (
+            {state && result?.isAccepted && (
                 <AcceptedReading
                     horse={horse}
-                    rmssdMs={state.result.rmssdMs}
+                    rmssdMs={result.rmssdMs}
                     restingBpm={getRestingBpm(state.intervalsMs)}
                     isSaved={saveError === null}
                 />
-            ) : state?.result ? (
+            )}
+            {result?.isAccepted === false && (
                 <>
                     <HorseHeading horse={horse} />
-                    <RejectedReading reason={state.result.rejectionReason} />
+                    <RejectedReading reason={result.rejectionReason} />
                 </>
-            ) : (
+            )}
+            {result === null && (
                 <>
                     <HorseHeading horse={horse} subtitle={isCapturing ? undefined : instructions} />
                     <BluetoothNotice />
