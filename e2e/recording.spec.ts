@@ -112,7 +112,7 @@ test('a gallop with a 20% contact asymmetry and no trot is flagged', async ({
 test.describe('Pre-session', () => {
     test('a repeat session takes Record, the horse and Start', async ({ page, phone, stable }) => {
         await addKit(stable, FAKE_KITS[1], ['girth']);
-        await addTrack(stable, { name: 'Sand Track' });
+        await addTrack(stable, { name: 'Sand Track', surface: 'sand' });
         await phone.signIn(stable.trainer);
         await prepareSession(phone, stable.horse.id, { clockSpeed: 1 });
         await phone.pressButton(/^Choose a kit/);

@@ -48,7 +48,7 @@ export const recording = {
         good: 'Good',
         weak: 'Weak',
         off: 'Off',
-        weakMessage: 'GPS is weak. Sectionals may be out: move into the open and wait a moment.',
+        weakMessage: 'GPS is weak. Sectionals may be out until you are in the open.',
     },
     live: {
         minimise: 'Minimise',
@@ -80,7 +80,7 @@ export const recording = {
         discard: 'Discard',
         keepRecording: 'Keep recording',
         discarded: 'Session under a minute, not saved',
-        resumed: 'The app closed. Your session has carried on.',
+        resumed: 'Session resumed after the app closed',
     },
     stationary: {
         title: 'Still working?',

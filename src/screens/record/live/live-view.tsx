@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import {
     Button,
-    EmptyState,
     HoldButton,
     Notice,
     requestConfirmation,
@@ -123,7 +122,7 @@ export function LiveView(): ReactElement {
                     <LiveSectionals />
                 </VStack>
             ) : (
-                <EmptyState
+                <Notice
                     icon={MapPinOff}
                     title={t('live.noLocationTitle')}
                     message={t('live.noLocation')}
