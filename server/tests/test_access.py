@@ -18,6 +18,7 @@ from tests.support.actor import (
     get_json,
 )
 from tests.support.api import PASSWORD
+from tests.support.reports import IMAGE_FILES, READ_RECEIPT, create_report_body
 
 IDENTITIES = ("trainer", "jockey", "owner", "revoked", "other_trainer", "signed_out")
 
@@ -30,6 +31,8 @@ STAFF = (OK, OK, 403, 403, 404, 401)
 TRAINER = (OK, 403, 403, 403, 404, 401)
 # The trainer's record of a horse that is not assigned to the jockey.
 TRAINER_RECORD = (OK, 404, 403, 403, 404, 401)
+REPORT_READERS = (OK, 403, OK, 403, 404, 401)
+REPORT_RECIPIENT = (403, 404, OK, 403, 404, 401)
 
 
 class Scene:
@@ -46,6 +49,18 @@ class Scene:
     def horse_id(self):
         return self.trainer.create_horse()["id"]
 
+    @cached_property
+    def owner(self):
+        return self.api.create_member(self.trainer, "owner", [self.horse_id])
+
+    def create_report_body(self):
+        return create_report_body(self.horse_id, [self.owner.membership_id])
+
+    def create_report_with_image(self):
+        report_id = self.create_record("/reports", self.create_report_body())
+        get_json(self.trainer.request("PUT", f"/reports/{report_id}/image", files=IMAGE_FILES))
+        return report_id
+
     def create_actor(self, identity):
         if identity == "trainer":
             return self.trainer
@@ -53,7 +68,9 @@ class Scene:
             return Actor(self.api.client, stable_id=self.trainer.stable_id)
         if identity == "other_trainer":
             return replace(self.api.create_trainer(), stable_id=self.trainer.stable_id)
-        member = self.api.create_member(self.trainer, "owner" if identity == "owner" else "jockey")
+        if identity == "owner":
+            return self.owner
+        member = self.api.create_member(self.trainer, "jockey")
         if identity == "revoked":
             self.trainer.revoke(member)
         return member
@@ -67,6 +84,7 @@ class Scene:
             "sensors": lambda: self.create_record("/sensors", create_sensor_body()),
             "sensor-sets": lambda: self.create_record("/sensor-sets", create_sensor_set_body()),
             "sessions": lambda: self.trainer.create_session(self.horse_id)["id"],
+            "reports": self.create_report_with_image,
             "hrv-readings": lambda: self.create_record(
                 "/hrv-readings", create_hrv_body(self.horse_id)
             ),
@@ -137,6 +155,12 @@ ACCESS_TABLE = {
     "DELETE /sessions/{id}": (TRAINER_RECORD, None),
     "POST /hrv-readings": (STAFF, lambda scene: create_hrv_body(scene.horse_id)),
     "DELETE /hrv-readings/{id}": (TRAINER_RECORD, None),
+    "GET /reports": (REPORT_READERS, None),
+    "POST /reports": (TRAINER, Scene.create_report_body),
+    "DELETE /reports/{id}": (TRAINER, None),
+    "PUT /reports/{id}/read-receipt": (REPORT_RECIPIENT, READ_RECEIPT),
+    "PUT /reports/{id}/image": (TRAINER, IMAGE_FILES),
+    "GET /reports/{id}/image": (REPORT_READERS, None),
     "POST /plans/purchases": (TRAINER, {"receipt": "fake:hobby:active"}),
     "PUT /plans/active-horses": (TRAINER, lambda scene: {"horseIds": [scene.horse_id]}),
     "GET /sync": (MEMBERS, None),
@@ -147,6 +171,8 @@ def send_request(scene, actor, route):
     method, template = route.split()
     _, body = ACCESS_TABLE[route]
     path = scene.create_path(template)
+    if body is IMAGE_FILES:
+        return actor.request(method, path, files=body)
     return actor.request(method, path, body(scene) if callable(body) else body)
 
 

@@ -3,13 +3,16 @@ import isEqual from 'lodash/isEqual';
 import { i18n, toLocalDate } from '@/locale';
 import type { Services } from '@/services';
 import type { CancelTimer } from '@/services/clock/types';
+import type { PushMessage } from '@/services/push/types';
 import type { Unsubscribe } from '@/services/types';
 import type { PreferencesStore } from '@/stores/preferences';
+import { observeSyncedStables } from '@/sync/observe-stables';
 import type { StableContext } from '@/sync/stable-context';
 import type { StableManager } from '@/sync/stable-manager';
 
 import { selectNewAlerts, updateAlertLog, type AlertLog } from './alert-log';
-import { findHorseAlerts, type HorseAlert } from './horse-alerts';
+import { findHorseAlerts } from './horse-alerts';
+import { takeReportMessages } from './report-alerts';
 
 const ALERT_LOG_KEY = 'alertLog';
 const REMINDER_ID = 'morning-reading';
@@ -22,21 +25,31 @@ interface AlertDependencies {
     preferences: PreferencesStore;
 }
 
-/** A notification that cannot be shown loses nothing: the Horses list shows the same condition. */
+/** A notification that cannot be shown loses nothing: the lists show the same condition. */
 function ignoreFailure(): void {}
 
+async function sendMessages(
+    { lifecycle, push }: AlertDependencies['services'],
+    messages: PushMessage[],
+): Promise<void> {
+    if (messages.length === 0) return;
+    // The first alert is the moment at which the permission request makes sense to the user.
+    if (lifecycle.isForeground() && (await push.getPermission()) === 'undetermined') {
+        await push.register();
+    }
+    await Promise.all(messages.map((message) => push.schedule(message, { kind: 'now' })));
+}
+
+function startReportAlerts({ services, stables }: AlertDependencies): void {
+    observeSyncedStables(stables, (context) => {
+        sendMessages(services, takeReportMessages(context)).catch(ignoreFailure);
+    });
+}
+
 function startHorseAlerts({ services, stables, preferences }: AlertDependencies): void {
-    const { clock, lifecycle, push } = services;
+    const { clock, lifecycle } = services;
     let cancelCheck: CancelTimer | null = null;
     let unsubscribeRepository: Unsubscribe | undefined;
-
-    async function sendAlerts(alerts: HorseAlert[]): Promise<void> {
-        // The first alert is the moment at which the permission request makes sense to the user.
-        if (lifecycle.isForeground() && (await push.getPermission()) === 'undetermined') {
-            await push.register();
-        }
-        await Promise.all(alerts.map(({ message }) => push.schedule(message, { kind: 'now' })));
-    }
 
     function checkHorses({ repository, choices }: StableContext): void {
         if (!repository.getServerRecords().getMetadata().isHistoryComplete) return;
@@ -57,7 +70,8 @@ function startHorseAlerts({ services, stables, preferences }: AlertDependencies)
         const enabledAlerts = selectNewAlerts(alerts, log).filter(({ kind }) =>
             kind === 'acwr' ? isAcwrAlertEnabled : isSymmetryAlertEnabled,
         );
-        if (enabledAlerts.length > 0) sendAlerts(enabledAlerts).catch(ignoreFailure);
+        const messages = enabledAlerts.map(({ message }) => message);
+        sendMessages(services, messages).catch(ignoreFailure);
     }
 
     function scheduleCheck(): void {
@@ -106,8 +120,9 @@ function startReminder({ services: { push }, stables, preferences }: AlertDepend
     updateReminder();
 }
 
-/** Notifies once for each new red ACWR and symmetry flag, and keeps the daily reminder scheduled. */
+/** Notifies once for each new red ACWR, symmetry flag and report, and schedules the daily reminder. */
 export function startAlerts(dependencies: AlertDependencies): void {
     startHorseAlerts(dependencies);
+    startReportAlerts(dependencies);
     startReminder(dependencies);
 }

@@ -15,6 +15,7 @@ export type Track = Schemas['Track'];
 export type Sensor = Schemas['Sensor'];
 export type SensorSet = Schemas['SensorSet'];
 export type HrvReading = Schemas['HrvReading'];
+export type Report = Schemas['Report'];
 export type SyncPage = Schemas['SyncPage'];
 
 /** A session's summary, which syncs to the phone. */

@@ -12,6 +12,7 @@ import { createSensorManager, type SensorManager } from '@/sensors/sensor-manage
 import type { Services } from '@/services';
 import { migrateStorage } from '@/storage/migrations';
 import { createPreferencesStore, type PreferencesStore } from '@/stores/preferences';
+import { startReadReceipts } from '@/sync/read-receipts';
 import { createSessionOutbox } from '@/sync/session-outbox';
 import { createStableManager, type StableManager } from '@/sync/stable-manager';
 import { startWatchBridge } from '@/watch/watch-bridge';
@@ -54,6 +55,7 @@ export function createRuntime(services: Services): Runtime {
     }
 
     stables.start();
+    startReadReceipts(api, stables);
     startCues(services, recorder, () => {
         const { areCalloutsEnabled, calloutMinSpeedMs } = preferences.getState();
         return { areCalloutsEnabled, calloutMinSpeedMs, units: getUnitSystem() };

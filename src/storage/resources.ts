@@ -1,4 +1,13 @@
-import type { Horse, HrvReading, Membership, Sensor, SensorSet, Session, Track } from '@/api/types';
+import type {
+    Horse,
+    HrvReading,
+    Membership,
+    Report,
+    Sensor,
+    SensorSet,
+    Session,
+    Track,
+} from '@/api/types';
 
 /** The record type of each synced resource, by its property name in a sync page. */
 export interface RecordTypes {
@@ -7,12 +16,20 @@ export interface RecordTypes {
     sensors: Sensor;
     sensorSets: SensorSet;
     memberships: Membership;
+    reports: Report;
     sessions: Session;
     hrvReadings: HrvReading;
 }
 
 /** Resources that are small enough to be stored and read whole. */
-export const LIST_RESOURCES = ['horses', 'tracks', 'sensors', 'sensorSets', 'memberships'] as const;
+export const LIST_RESOURCES = [
+    'horses',
+    'tracks',
+    'sensors',
+    'sensorSets',
+    'memberships',
+    'reports',
+] as const;
 
 /** Resources that grow with time, and are stored per horse and month. */
 const HISTORY_RESOURCES = ['sessions', 'hrvReadings'] as const;

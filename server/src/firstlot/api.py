@@ -14,6 +14,7 @@ from firstlot.hrv_readings.router import router as hrv_readings_router
 from firstlot.kit.errors import ErrorBody
 from firstlot.memberships.router import router as memberships_router
 from firstlot.plans.router import router as plans_router
+from firstlot.reports.router import router as reports_router
 from firstlot.sensor_sets.router import router as sensor_sets_router
 from firstlot.sensors.router import router as sensors_router
 from firstlot.sessions.router import router as sessions_router
@@ -33,6 +34,7 @@ ROUTERS = [
     sensor_sets_router,
     sessions_router,
     hrv_readings_router,
+    reports_router,
     plans_router,
     sync_router,
     health_router,

@@ -7,6 +7,7 @@ from firstlot.jobs.models import Job
 from firstlot.kit.models import Model
 from firstlot.memberships.models import HorseAssignment, Membership
 from firstlot.rate_limits.models import RateLimitCounter
+from firstlot.reports.models import Report, ReportRecipient
 from firstlot.sensor_sets.models import SensorSet
 from firstlot.sensors.models import Sensor
 from firstlot.sessions.models import SessionRecording, WorkSession
@@ -23,6 +24,8 @@ __all__ = [
     "Membership",
     "Model",
     "RateLimitCounter",
+    "Report",
+    "ReportRecipient",
     "Sensor",
     "SensorSet",
     "SessionRecording",

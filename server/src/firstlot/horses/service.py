@@ -11,6 +11,7 @@ from firstlot.horses.models import Horse
 from firstlot.hrv_readings.models import HrvReading
 from firstlot.kit.errors import ApiError, ErrorCode
 from firstlot.plans.service import apply_horse_limit, require_horse_capacity
+from firstlot.reports.models import Report
 from firstlot.sessions.models import WorkSession
 from firstlot.sync.records import (
     apply_changes,
@@ -126,6 +127,7 @@ def delete_horse(db: Session, access: Access, horse_id: str) -> None:
         save_record(db, stable, member)
     delete_records(db, stable, WorkSession, WorkSession.horse_id == horse_id)
     delete_records(db, stable, HrvReading, HrvReading.horse_id == horse_id)
+    delete_records(db, stable, Report, Report.horse_id == horse_id)
     delete_records(db, stable, Horse, Horse.id == horse_id)
     enqueue_file_deletion(db, Path(stable.id, horse_id))
     apply_horse_limit(db, stable)

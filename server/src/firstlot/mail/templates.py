@@ -33,3 +33,17 @@ def create_password_reset_mail(*, to: str, code: str, lifetime: timedelta) -> Ma
             "If you didn't ask for it, ignore this e-mail. Your password hasn't changed.\n"
         ),
     )
+
+
+def create_report_mail(*, to: str, stable_name: str, horse_name: str, has_joined: bool) -> Mail:
+    """The mail holds none of the report's content, because it cannot be withdrawn."""
+    instruction = (
+        "Open the Firstlot app to read it."
+        if has_joined
+        else "To read it, open the Firstlot app and enter the invite code from your invitation."
+    )
+    return Mail(
+        to=to,
+        subject=f"New training report on {horse_name}",
+        text=f"{stable_name} has sent you a training report on {horse_name}.\n\n{instruction}\n",
+    )

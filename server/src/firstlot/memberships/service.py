@@ -11,6 +11,7 @@ from firstlot.kit.errors import ApiError, ErrorCode
 from firstlot.kit.models import get_current_time
 from firstlot.memberships import schemas
 from firstlot.memberships.models import HorseAssignment, Membership
+from firstlot.reports.recipients import remove_recipient
 from firstlot.sessions.models import WorkSession
 from firstlot.sync.records import delete_records, get_record, save_record, update_records
 
@@ -63,6 +64,7 @@ def set_horses(db: Session, membership: Membership, horse_ids: Set[str]) -> None
     kept = [item for item in membership.assignments if item.horse_id in horse_ids]
     added = [HorseAssignment(horse_id=horse_id) for horse_id in horse_ids & changed_ids]
     membership.assignments = kept + added
+    remove_recipient(db, membership, changed_ids - horse_ids)
     reset_access(db, membership)
     save_record(db, membership.stable, membership)
     update_records(db, membership.stable, Horse, Horse.id.in_(changed_ids))

@@ -6,6 +6,7 @@ from firstlot.horses.schemas import Horse
 from firstlot.hrv_readings.schemas import HrvReading
 from firstlot.kit.schemas import Schema
 from firstlot.memberships.schemas import Membership
+from firstlot.reports.schemas import Report
 from firstlot.sensor_sets.schemas import SensorSet
 from firstlot.sensors.schemas import Sensor
 from firstlot.sessions.schemas import SessionSummary
@@ -37,4 +38,5 @@ class SyncPage(Schema):
     memberships: list[Membership]
     sessions: list[SessionSummary]
     hrv_readings: list[HrvReading]
+    reports: list[Report]
     deletions: list[Deletion]

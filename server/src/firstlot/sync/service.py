@@ -16,6 +16,7 @@ from firstlot.hrv_readings.schemas import HrvReading as HrvReadingSchema
 from firstlot.hrv_readings.service import select_visible_hrv_readings
 from firstlot.memberships.schemas import Membership
 from firstlot.memberships.service import list_memberships
+from firstlot.reports.service import list_reports
 from firstlot.sensor_sets.service import list_sensor_sets
 from firstlot.sensors.service import list_sensors
 from firstlot.sessions.models import WorkSession
@@ -67,6 +68,7 @@ def _add_changes(
     page.sensors = list_sensors(db, access, cursor.revision)
     page.sensor_sets = list_sensor_sets(db, access, cursor.revision)
     page.memberships = list_memberships(db, access, cursor.revision)
+    page.reports = list_reports(db, access, cursor.revision)
 
     sessions, session_position = _read_page(
         db, access, WorkSession, select_visible_sessions(access), cursor.sessions, page_size
@@ -104,6 +106,7 @@ def get_sync_page(db: Session, access: Access, since: str, page_size: int) -> Sy
         memberships=[],
         sessions=[],
         hrv_readings=[],
+        reports=[],
         deletions=[],
     )
     if cursor != create_complete_cursor(epoch, revision):
