@@ -72,9 +72,16 @@ test('an effort lasts until the horse has been slow for 5 s', () => {
 });
 
 test('stationary time counts from the last movement', () => {
-    const analyzer = createAnalyzerWith(createFixes([4, 60], [0, 900]));
+    const analyzer = createAnalyzerWith(createFixes([4, 64], [0, 900]));
 
-    expect(analyzer.getMetrics(960_000).stationaryMs).toBe(900_000);
+    expect(analyzer.getMetrics(964_000).stationaryMs).toBe(900_000);
+});
+
+test.each([1, 2, 3])('position drift does not reset stationary time for seed %p', (seed) => {
+    const { locations } = simulateSession({ seed, workout: [{ speedMs: 0, durationS: 1200 }] });
+
+    const { stationaryMs } = createAnalyzerWith(locations).getMetrics(1_200_000);
+    expect(stationaryMs).toBeGreaterThan(1_190_000);
 });
 
 test('the trace of a 4-hour session is bounded and keeps both ends', () => {

@@ -6,6 +6,7 @@ import {
 } from './constants';
 import { createEffortDetector, type EffortRange } from './effort-detector';
 import { measureEffort } from './efforts';
+import { getDistanceM } from './geo';
 import { createHeartRateSeries } from './heart-rate-series';
 import { findRecoveryOrigin, measureRecovery, type Recovery } from './recovery';
 import { extendSectionals } from './sectionals';
@@ -22,7 +23,8 @@ import type {
     TimedDistance,
 } from './types';
 
-const MIN_MOVING_SPEED_MS = 0.5;
+/** A horse within this radius is stationary: position drift and shuffling stay inside it. */
+const STATIONARY_RADIUS_M = 30;
 
 export interface LiveMetrics extends LiveStrideMetrics {
     distanceM: number | null;
@@ -35,7 +37,7 @@ export interface LiveMetrics extends LiveStrideMetrics {
     isInEffort: boolean;
     /** Of the latest effort, rolling until the horse is eased. They ignore the finish line. */
     closingTimes: TimedDistance[];
-    /** Time since the horse last moved, as far as the trace shows; 0 without GPS. */
+    /** Time spent within 30 m of one position, up to the last fix; 0 without GPS. */
     stationaryMs: number;
     /** A bounded subset of the trace, for the map. */
     trace: Trace;
@@ -66,7 +68,7 @@ export function createLiveAnalyzer(): LiveAnalyzer {
     let closingTimes: TimedDistance[] = [];
     let measuredRange: EffortRange | null = null;
     let topSpeedMs: number | null = null;
-    let lastMovementTimeMs = 0;
+    let stationaryOrigin: TracePoint | null = null;
     let stopTimeMs: number | null = null;
     let recovery: Recovery | null = null;
 
@@ -83,8 +85,8 @@ export function createLiveAnalyzer(): LiveAnalyzer {
         if (sustainedSpeedMs !== null) {
             topSpeedMs = Math.max(topSpeedMs ?? 0, sustainedSpeedMs);
         }
-        if (trace.length === 1 || point.speedMs >= MIN_MOVING_SPEED_MS) {
-            lastMovementTimeMs = point.timeMs;
+        if (!stationaryOrigin || getDistanceM(stationaryOrigin, point) > STATIONARY_RADIUS_M) {
+            stationaryOrigin = point;
         }
     }
 
@@ -153,7 +155,7 @@ export function createLiveAnalyzer(): LiveAnalyzer {
                 furlongSectionals,
                 isInEffort: stopTimeMs === null && effortDetector.isInEffort(),
                 closingTimes: getClosingTimes(),
-                stationaryMs: (builder.getLastFixTimeMs() ?? 0) - lastMovementTimeMs,
+                stationaryMs: (builder.getLastFixTimeMs() ?? 0) - (stationaryOrigin?.timeMs ?? 0),
                 trace: displayTrace.getPoints(),
                 recovery,
             };
