@@ -20,6 +20,7 @@ export const reports = {
     },
     builder: {
         title: 'New report',
+        loading: 'Fetching the horses’ history',
         noHorsesTitle: 'No horses to report on',
         noHorsesMessage: 'Add a horse and record some work first.',
         addHorse: 'Add horse',
@@ -29,7 +30,7 @@ export const reports = {
         owners: 'Owners',
         chooseOwners: 'Nobody',
         noOwners: 'This horse has no owners yet. You can still share the report as an image.',
-        inviteOwner: 'Invite an owner',
+        inviteOwner: 'Add an owner',
         invitedOwner: 'Invited. Gets the report on joining.',
         period: 'Period',
         presets: {
@@ -44,7 +45,6 @@ export const reports = {
         sectionsRequired: 'Switch on at least one section.',
         noData: 'No data in this period',
         tooLittleData: 'Too little data to show a trend',
-        sectionalsLoading: 'Fetching the sectionals',
         sectionalsFailed: 'The sectionals couldn’t be fetched. Retry, or switch them off.',
         comment: 'Your comment',
         commentHint: 'It opens the report. Optional.',

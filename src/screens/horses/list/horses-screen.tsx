@@ -8,23 +8,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
-import {
-    Button,
-    EmptyState,
-    ErrorState,
-    IconButton,
-    LoadingState,
-    OfflineState,
-    SearchInput,
-    TabScreen,
-    VStack,
-} from '@/components';
+import { Button, EmptyState, IconButton, SearchInput, TabScreen, VStack } from '@/components';
 import { useIsRecording } from '@/hooks/use-account';
 import { useIsHorseLimitReached } from '@/hooks/use-horse-limit';
 import { usePermissions } from '@/hooks/use-permissions';
 import { useHorses, useIsStableLoaded } from '@/hooks/use-records';
-import { useIsOnline, useSyncNow, useSyncStatus } from '@/hooks/use-sync';
+import { useSyncNow } from '@/hooks/use-sync';
 
+import { FirstSyncState } from '../../sync/first-sync-state';
 import { SyncIndicator } from '../../sync/sync-indicator';
 import { canAddToHorse } from '../horse-options';
 
@@ -33,17 +24,6 @@ import { HorseList } from './horse-list';
 const styles = StyleSheet.create((theme) => ({
     search: { paddingHorizontal: theme.gutter, paddingBottom: theme.space(2) },
 }));
-
-/** Shown until the first page of the first sync has arrived. */
-function FirstSyncState(): ReactElement {
-    const { t } = useTranslation('horses');
-    const isOnline = useIsOnline();
-    const { isSyncing, failure } = useSyncStatus();
-    const syncNow = useSyncNow();
-    if (!isOnline) return <OfflineState onRetry={() => void syncNow()} />;
-    if (failure !== null && !isSyncing) return <ErrorState onRetry={() => void syncNow()} />;
-    return <LoadingState message={t('list.loading')} />;
-}
 
 function EmptyStable({ onAddHorse }: { onAddHorse: () => void }): ReactElement {
     const { t } = useTranslation('horses');
@@ -81,7 +61,11 @@ export function HorsesScreen(): ReactElement {
     if (!isStableLoaded || horses.length === 0) {
         return (
             <TabScreen title={t('list.title')} right={<SyncIndicator />} onRefresh={syncNow}>
-                {isStableLoaded ? <EmptyStable onAddHorse={addHorse} /> : <FirstSyncState />}
+                {isStableLoaded ? (
+                    <EmptyStable onAddHorse={addHorse} />
+                ) : (
+                    <FirstSyncState loadingMessage={t('list.loading')} />
+                )}
             </TabScreen>
         );
     }

@@ -1,0 +1,1 @@
+export { ReportBuilderScreen as default } from '@/screens/reports/builder/builder-screen';

@@ -1,0 +1,65 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Horse, Session, Stable, Track } from '@/api/types';
+import { useHorseSessions } from '@/hooks/use-history';
+import { useUnitSystem } from '@/hooks/use-preferences';
+import { useHorse, useStable, useTracks } from '@/hooks/use-records';
+import { useSessionDetails } from '@/hooks/use-session-details';
+import { selectSessionsInRange, type SnapshotInput } from '@/metrics/report/build-snapshot';
+import { findFastestFinish } from '@/metrics/report/time-sections';
+import type { DateRange } from '@/metrics/report/types';
+
+interface StoredRecords {
+    stable: Stable | null;
+    horse: Horse | null;
+    tracks: Track[];
+    sessions: Session[];
+}
+
+type RecordInput = Pick<SnapshotInput, 'stableName' | 'horse' | 'sessions'>;
+
+export interface SnapshotSource {
+    /** `null` until a horse is chosen. */
+    input: Omit<SnapshotInput, 'sections'> | null;
+    /** The download of the sectionals, which are not part of a session's summary. */
+    detailsQuery: Pick<UseQueryResult, 'status' | 'refetch'>;
+}
+
+export function createRecordInput({
+    stable,
+    horse,
+    tracks,
+    sessions,
+}: StoredRecords): RecordInput | null {
+    if (stable === null || horse === null) return null;
+    const surfaceByTrackId = new Map<string | null, Track['surface']>(
+        tracks.map(({ id, surface }) => [id, surface]),
+    );
+    return {
+        stableName: stable.name,
+        horse,
+        sessions: sessions.map((session) => ({
+            ...session,
+            surface: surfaceByTrackId.get(session.trackId) ?? null,
+        })),
+    };
+}
+
+export function useSnapshotSource(horseId: string, range: DateRange): SnapshotSource {
+    const units = useUnitSystem();
+    const sessions = useHorseSessions(horseId);
+    const records = {
+        stable: useStable(),
+        horse: useHorse(horseId),
+        tracks: useTracks(),
+        sessions,
+    };
+    const finishSession = findFastestFinish(selectSessionsInRange(sessions, range), units);
+    const { data: details, status, refetch } = useSessionDetails(finishSession?.id);
+    const recordInput = createRecordInput(records);
+    const finishBreakdown = details?.breakdown ?? null;
+    return {
+        input: recordInput && { ...recordInput, units, range, finishBreakdown },
+        detailsQuery: { status, refetch },
+    };
+}

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+
+import type { Report } from '@/api/types';
+import { Notice } from '@/components';
+import { useUnreadReportIds } from '@/hooks/use-reports';
+import { useIsOnline, useSyncNow } from '@/hooks/use-sync';
+import { useToday } from '@/hooks/use-today';
+
+import { HorseReportsCard } from './horse-reports-card';
+
+/** A horse with a new report moves to the top, and the list must not scroll past it. */
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+const styles = StyleSheet.create((theme) => ({ notice: { paddingBottom: theme.space(2) } }));
+
+/** Groups `reports` by horse. The horse with the newest report comes first. */
+export function ReportList({ reports }: { reports: Report[] }): ReactElement {
+    const { t } = useTranslation('reports');
+    const { theme } = useUnistyles();
+    const today = useToday();
+    const unreadIds = useUnreadReportIds();
+    const isOnline = useIsOnline();
+    const syncNow = useSyncNow();
+    const [isRefreshing, setIsRefreshing] = useState(false);
+    const newestFirst = orderBy(reports, ({ publishedAt }) => Date.parse(publishedAt), 'desc');
+
+    function refreshReports(): void {
+        setIsRefreshing(true);
+        void syncNow().finally(() => setIsRefreshing(false));
+    }
+
+    const offlineNotice = (
+        <View style={styles.notice}>
+            <Notice tone="neutral" icon={CloudOff} message={t('list.offline')} />
+        </View>
+    );
+
+    return (
+        <FlashList
+            data={Object.values(groupBy(newestFirst, 'horseId'))}
+            keyExtractor={([{ horseId }]) => horseId}
+            renderItem={({ item }) => (
+                <HorseReportsCard reports={item} unreadIds={unreadIds} today={today} />
+            )}
+            ListHeaderComponent={isOnline ? null : offlineNotice}
+            contentContainerStyle={{
+                paddingHorizontal: theme.gutter,
+                paddingVertical: theme.space(2),
+            }}
+            maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+            showsVerticalScrollIndicator={false}
+            refreshControl={
+                <RefreshControl
+                    refreshing={isRefreshing}
+                    onRefresh={refreshReports}
+                    tintColor={theme.colors.textMuted}
+                />
+            }
+        />
+    );
+}
