@@ -4,6 +4,8 @@ import { i18n } from '@/locale';
 
 // These limits are the server's.
 const MAX_NAME_LENGTH = 80;
+export const MAX_HORSE_NAME_LENGTH = 40;
+export const MAX_NOTES_LENGTH = 10_000;
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 const CODE_LENGTH = 8;

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
+import { isApiError } from '@/api/errors';
 import { useRuntime } from '@/runtime/runtime-provider';
 
 export interface MutationContext {
@@ -25,7 +26,12 @@ export function useOnlineMutation<Result, Variables = void>(
             }
             const { stableId, repository, syncEngine } = current;
             if (repository.outbox.list().some(({ refusal }) => refusal === null)) {
-                await syncEngine.syncNow();
+                // An unrelated entry that the server fails on must not block this request.
+                await syncEngine.syncNow().catch((error: unknown) => {
+                    if (!isApiError(error, 'server')) {
+                        throw error;
+                    }
+                });
             }
             const result = await sendRequest({ api, stableId }, variables);
             // The change is made: a failed sync is retried, and is not this mutation's failure.

@@ -2,7 +2,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/runtime/runtime-provider';
-import type { OutboxEntry } from '@/sync/outbox-entry';
+import { isBatteryReport, type OutboxEntry } from '@/sync/outbox-entry';
 import type { StableContext } from '@/sync/stable-context';
 
 /** Lists every stable of the user on this phone, those that the user has left included. */
@@ -10,11 +10,13 @@ export function useStableContexts(): StableContext[] {
     return useStore(useRuntime().stables.store, (state) => state.contexts);
 }
 
+/** Lists the changes that the user has made and the server has yet to accept. */
 export function useOutboxEntries({ repository }: StableContext): OutboxEntry[] {
-    return useSyncExternalStore(repository.subscribe, repository.outbox.list);
+    const entries = useSyncExternalStore(repository.subscribe, repository.outbox.list);
+    return entries.filter((entry) => !isBatteryReport(entry));
 }
 
-/** Counts the entries that match `predicate` in the outboxes of all the user's stables. */
+/** Counts the user's changes that match `predicate` in all of their stables. */
 export function useOutboxEntryCount(
     predicate: (entry: OutboxEntry) => boolean = () => true,
 ): number {
@@ -29,6 +31,8 @@ export function useOutboxEntryCount(
     return useSyncExternalStore(
         subscribe,
         () =>
-            contexts.flatMap(({ repository }) => repository.outbox.list()).filter(predicate).length,
+            contexts
+                .flatMap(({ repository }) => repository.outbox.list())
+                .filter((entry) => !isBatteryReport(entry) && predicate(entry)).length,
     );
 }

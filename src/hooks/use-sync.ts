@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useRuntime, useServices } from '@/runtime/runtime-provider';
-import type { WritableResource } from '@/sync/outbox-entry';
+import { isBatteryReport, type WritableResource } from '@/sync/outbox-entry';
 import type { SyncState } from '@/sync/sync-engine';
 
 import { useOutboxEntryCount } from './use-outbox-entries';
@@ -28,7 +28,10 @@ export function useIsOnline(): boolean {
 export function usePendingState(resource: WritableResource, id: string): PendingState | null {
     return useRepositorySelector(({ outbox }) => {
         const entry = outbox.find(resource, id);
-        return entry && (entry.refusal === null ? 'pending' : 'refused');
+        if (entry === null || isBatteryReport(entry)) {
+            return null;
+        }
+        return entry.refusal === null ? 'pending' : 'refused';
     }, null);
 }
 

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/storage/types';
 
-import { readJson, writeJson } from './json';
+import { readJson, writeJson, writeJsonIfPossible } from './json';
 
 /** Converts the stored data by one version. It runs again after a crash, so it must be idempotent. */
 export type Migration = (storage: KeyValueStorage) => void;
@@ -18,7 +18,7 @@ export function migrateStorage(storage: KeyValueStorage, migrations = MIGRATIONS
     const storedVersion = readJson<number>(store, VERSION_KEY);
 
     if (storedVersion === null) {
-        writeJson(store, VERSION_KEY, currentVersion);
+        writeJsonIfPossible(store, VERSION_KEY, currentVersion);
         return;
     }
     if (storedVersion > currentVersion) {

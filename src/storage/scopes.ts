@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 
 import type { KeyValueStorage, KeyValueStore } from '@/services/storage/types';
 
-import { readJson, writeJson } from './json';
+import { readJson, writeJsonIfPossible } from './json';
 
 /** Local data is separate for each user and stable. */
 export interface Scope {
@@ -40,8 +40,9 @@ export function listScopes(storage: KeyValueStorage): Scope[] {
 
 export function openScopedStorage(storage: KeyValueStorage, scope: Scope): ScopedStorage {
     const scopes = listScopes(storage);
+    // On a full disk the stable still opens, and the next launch registers it.
     if (!scopes.some((other) => isEqual(other, scope))) {
-        writeJson(storage.open(REGISTRY_STORE_NAME), REGISTRY_KEY, [...scopes, scope]);
+        writeJsonIfPossible(storage.open(REGISTRY_STORE_NAME), REGISTRY_KEY, [...scopes, scope]);
     }
 
     const stores = new Map<ScopedStoreName, KeyValueStore>();
@@ -62,7 +63,7 @@ export function openScopedStorage(storage: KeyValueStorage, scope: Scope): Scope
 export function deleteScope(storage: KeyValueStorage, scope: Scope): void {
     SCOPED_STORE_NAMES.forEach((name) => storage.delete(getInstanceName(scope, name)));
     const otherScopes = listScopes(storage).filter((other) => !isEqual(other, scope));
-    writeJson(storage.open(REGISTRY_STORE_NAME), REGISTRY_KEY, otherScopes);
+    writeJsonIfPossible(storage.open(REGISTRY_STORE_NAME), REGISTRY_KEY, otherScopes);
 }
 
 function getInstanceName({ userId, stableId }: Scope, name: ScopedStoreName): string {

@@ -72,7 +72,7 @@ interface StableActionsOptions {
 }
 
 /** The revision of a record that the server has not seen. */
-export const LOCAL_REVISION = 0;
+const LOCAL_REVISION = 0;
 
 /** The fields of a new session that neither a recording nor a manual entry has to supply. */
 export const SESSION_DEFAULTS = {

@@ -56,3 +56,13 @@ export function isPendingRecording(entry: OutboxEntry): boolean {
         !entry.isDeleted
     );
 }
+
+/** True for a change that the app makes by itself, which is never shown to the user as pending. */
+export function isBatteryReport({ resource, created, changes }: OutboxEntry): boolean {
+    return (
+        resource === 'sensors' &&
+        created === null &&
+        changes !== null &&
+        Object.keys(changes).every((field) => field === 'lastBattery')
+    );
+}

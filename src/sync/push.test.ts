@@ -143,3 +143,15 @@ test.each([
 
     expect(device.stable.repository.outbox.getDetails(id).stopTimeMs).toBe(83_000);
 });
+
+test('a refused battery report is dropped', async () => {
+    const { device, server, actions, repository, refuseRoute } = await setUpDevice();
+    server.records.put('sensors', { id: 'girth', name: 'Girth', lastBattery: 90 });
+    await device.sync();
+    refuseRoute('PATCH /sensors/girth', 403, 'membership_revoked');
+
+    actions.updateSensor('girth', { lastBattery: 80 });
+    await device.sync();
+
+    expect(repository.outbox.list()).toEqual([]);
+});

@@ -4,7 +4,7 @@ import type { Collection, Identified } from '@/storage/collection';
 
 import { throwIfAborted } from './abort';
 import { findPrerequisite } from './dependencies';
-import { isEntryOf, type OutboxEntry } from './outbox-entry';
+import { isBatteryReport, isEntryOf, type OutboxEntry } from './outbox-entry';
 import { sendEntry } from './send-entry';
 import type { SyncRun } from './sync-engine';
 
@@ -125,6 +125,8 @@ function releaseRecording(run: SyncRun, entry: OutboxEntry): void {
 function handleRefusal(run: SyncRun, entry: OutboxEntry, error: ApiError): void {
     if (isDeletedOnServer(entry, error)) {
         completeDeletion(run, entry);
+    } else if (isCurrent(run, entry) && isBatteryReport(entry)) {
+        run.repository.outbox.remove(entry);
     } else if (isCurrent(run, entry)) {
         const { code, fieldErrors } = error;
         run.repository.outbox.put({ ...entry, refusal: { code, fieldErrors } });

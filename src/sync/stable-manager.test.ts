@@ -104,3 +104,12 @@ test('deleting the account removes its data from the phone', async () => {
     expect(listScopes(storage)).toEqual([]);
     expect(storage.open('outbox.user.stable').getKeys()).toEqual([]);
 });
+
+test('the app launches into its stable on a full disk', async () => {
+    const { device } = await setUpPendingRecording();
+    device.services.settings.setState({ isStorageFull: true });
+
+    device.relaunch();
+
+    expect(device.stable.repository.getRecentHistory('a').workload).toHaveLength(1);
+});

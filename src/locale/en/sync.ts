@@ -6,6 +6,7 @@ export const sync = {
     status: {
         synced: 'Everything is synced',
         offline: 'No signal',
+        offlinePending: 'No signal · {{count}} to send',
         failed: 'Could not sync',
         pending_one: '{{count}} change to send',
         pending_other: '{{count}} changes to send',
@@ -15,7 +16,11 @@ export const sync = {
     indicatorLabel: 'Sync: {{status}}',
     explanation:
         'Firstlot works without signal. Everything is saved on this phone first, and sent by itself when you are back in range.',
-    sections: { refused: 'Needs attention', pending: 'On its way', leftStable: 'A former stable' },
+    sections: {
+        refused: 'Needs attention',
+        pending: 'Waiting to send',
+        leftStable: 'A former stable',
+    },
     changes: {
         created: {
             stables: 'New stable',

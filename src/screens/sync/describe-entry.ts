@@ -28,7 +28,11 @@ export function describeEntry(
     const horse = findRecord(repository, 'horses', record.horseId);
     return {
         name: horse?.name ?? i18n.t('sync:changes.unknownHorse'),
-        change: joinFacts(change, formatRecordDate(record, today)),
+        change: joinFacts(
+            change,
+            formatRecordDate(record, today),
+            'riderName' in record && record.riderName,
+        ),
     };
 }
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { requestConfirmation } from '@/components';
 import { useAccountMemberships, useStableId } from '@/hooks/use-account';
+import { useTrySave } from '@/hooks/use-try-save';
 import { isPendingRecording, type OutboxEntry } from '@/sync/outbox-entry';
 import type { StableContext } from '@/sync/stable-context';
 
 import type { EntryDescription } from './describe-entry';
-import { runAction } from './run-action';
 
 export type FixSheet = 'move' | 'rename';
 
@@ -32,6 +32,7 @@ export function useEntryFixes(
     const { t } = useTranslation(['sync', 'common']);
     const isOpenStable = useStableId() === stableId;
     const isMember = useAccountMemberships().some((item) => item.stableId === stableId);
+    const trySave = useTrySave();
     const isRecording = isPendingRecording(entry);
     const isRefused = entry.refusal !== null;
 
@@ -61,7 +62,7 @@ export function useEntryFixes(
                 isDestructive: true,
             });
             if (isConfirmed) {
-                runAction(action);
+                trySave(action);
             }
         }
         return { label, onPress: () => void confirmAction() };
@@ -70,7 +71,7 @@ export function useEntryFixes(
     const otherFixes = compact([
         isRefused && {
             label: t('common:actions.retry'),
-            onPress: () => runAction(() => actions.retryEntry(entry)),
+            onPress: () => trySave(() => actions.retryEntry(entry)),
         },
         isRefused &&
             !isRecording &&

@@ -6,7 +6,6 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline, useSyncStatus } from '@/hooks/use-sync';
-import { joinFacts } from '@/locale';
 import type { Tone } from '@/theme/tokens';
 
 export interface SyncSummary {
@@ -21,21 +20,24 @@ export function useSyncSummary(): SyncSummary {
     const { t } = useTranslation('sync');
     const { failure, pendingCount, refusedCount } = useSyncStatus();
     const isOnline = useIsOnline();
-    const pendingLabel = pendingCount > 0 ? t('status.pending', { count: pendingCount }) : null;
 
     if (refusedCount > 0) {
         const label = t('status.refused', { count: refusedCount });
         return { state: 'refused', label, icon: CloudAlert, tone: 'danger' };
     }
     if (!isOnline) {
-        const label = joinFacts(t('status.offline'), pendingLabel);
+        const label =
+            pendingCount > 0
+                ? t('status.offlinePending', { count: pendingCount })
+                : t('status.offline');
         return { state: 'offline', label, icon: CloudOff, tone: 'neutral' };
     }
     if (failure !== null) {
         return { state: 'failed', label: t('status.failed'), icon: CloudAlert, tone: 'warning' };
     }
-    if (pendingLabel !== null) {
-        return { state: 'pending', label: pendingLabel, icon: CloudUpload, tone: 'info' };
+    if (pendingCount > 0) {
+        const label = t('status.pending', { count: pendingCount });
+        return { state: 'pending', label, icon: CloudUpload, tone: 'info' };
     }
     return { state: 'synced', label: t('status.synced'), icon: CloudCheck, tone: 'success' };
 }

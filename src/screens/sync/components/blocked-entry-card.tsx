@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { getErrorCodeMessage } from '@/api/error-messages';
+import type { Horse } from '@/api/types';
 import { Button, Card, CardHeading, HStack, Notice } from '@/components';
 import { useToday } from '@/hooks/use-today';
 import { findPrerequisite } from '@/sync/dependencies';
@@ -20,9 +21,10 @@ interface BlockedEntryCardProps {
     context: StableContext;
     /** Is refused, or waits for an entry that is. */
     entry: OutboxEntry;
+    horses: Horse[];
 }
 
-export function BlockedEntryCard({ context, entry }: BlockedEntryCardProps): ReactElement {
+export function BlockedEntryCard({ context, entry, horses }: BlockedEntryCardProps): ReactElement {
     const { t } = useTranslation('sync');
     const { repository } = context;
     const today = useToday();
@@ -61,7 +63,7 @@ export function BlockedEntryCard({ context, entry }: BlockedEntryCardProps): Rea
                     ))}
                 </HStack>
             )}
-            <MoveSessionSheet isOpen={openSheet === 'move'} {...sheetProps} />
+            <MoveSessionSheet horses={horses} isOpen={openSheet === 'move'} {...sheetProps} />
             <RenameSheet isOpen={openSheet === 'rename'} name={description.name} {...sheetProps} />
         </Card>
     );

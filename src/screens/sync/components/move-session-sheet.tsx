@@ -1,11 +1,11 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Horse } from '@/api/types';
 import { Avatar, SelectSheet } from '@/components';
+import { useTrySave } from '@/hooks/use-try-save';
 import type { OutboxEntry } from '@/sync/outbox-entry';
 import type { StableContext } from '@/sync/stable-context';
-
-import { runAction } from '../run-action';
 
 export interface FixSheetProps {
     context: StableContext;
@@ -14,13 +14,19 @@ export interface FixSheetProps {
     onClose(): void;
 }
 
-export function MoveSessionSheet({ context, entry, ...sheetProps }: FixSheetProps): ReactElement {
+export function MoveSessionSheet({
+    context,
+    entry,
+    horses,
+    ...sheetProps
+}: FixSheetProps & { horses: Horse[] }): ReactElement {
     const { t } = useTranslation('sync');
     const { repository, actions } = context;
-    const horses = useSyncExternalStore(repository.subscribe, () => repository.list('horses'));
+    const trySave = useTrySave();
     const currentHorseId = repository.get('sessions', entry.recordId)?.horseId;
     const options = horses
         .filter(({ id, archived }) => id !== currentHorseId && !archived)
+        .filter(({ id }) => !repository.outbox.find('horses', id)?.refusal)
         .map(({ id, name, colour }) => ({
             value: id,
             label: name,
@@ -34,7 +40,7 @@ export function MoveSessionSheet({ context, entry, ...sheetProps }: FixSheetProp
             options={options}
             value={null}
             onChange={(horseId) =>
-                runAction(() => actions.updateSession(entry.recordId, { horseId }))
+                trySave(() => actions.updateSession(entry.recordId, { horseId }))
             }
             {...sheetProps}
         />

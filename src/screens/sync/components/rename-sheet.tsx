@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { createNameSchema } from '@/account/schemas';
+import { createNameSchema, MAX_HORSE_NAME_LENGTH } from '@/account/schemas';
 import { Sheet, TextField } from '@/components';
 import { useFormSubmission } from '@/hooks/use-form-submission';
 import { i18n } from '@/locale';
@@ -12,7 +12,9 @@ import { i18n } from '@/locale';
 import { SubmitFooter } from '../../auth/components/submit-footer';
 import type { FixSheetProps } from './move-session-sheet';
 
-const renameSchema = z.object({ name: createNameSchema(i18n.t('sync:fixes.nameRequired'), 40) });
+const renameSchema = z.object({
+    name: createNameSchema(i18n.t('sync:fixes.nameRequired'), MAX_HORSE_NAME_LENGTH),
+});
 
 export function RenameSheet({
     context,

@@ -1,5 +1,5 @@
 import partition from 'lodash/partition';
-import type { ReactElement } from 'react';
+import { type ReactElement, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PendingCloud, Row, RowGroup, SectionHeading } from '@/components';
@@ -17,6 +17,7 @@ export function StableEntries({ context }: { context: StableContext }): ReactEle
     const { t } = useTranslation('sync');
     const { repository, stableId } = context;
     const entries = useOutboxEntries(context);
+    const horses = useSyncExternalStore(repository.subscribe, () => repository.list('horses'));
     const today = useToday();
     const membership = useAccountMemberships().find((item) => item.stableId === stableId);
     const isOnlyStable = useStableContexts().length === 1 && membership !== undefined;
@@ -35,7 +36,12 @@ export function StableEntries({ context }: { context: StableContext }): ReactEle
                 <SectionHeading title={t('sections.refused')} subtitle={subtitle} />
             )}
             {blockedEntries.map((entry) => (
-                <BlockedEntryCard key={entry.recordId} context={context} entry={entry} />
+                <BlockedEntryCard
+                    key={entry.recordId}
+                    context={context}
+                    entry={entry}
+                    horses={horses}
+                />
             ))}
             {pendingEntries.length > 0 && (
                 <>
