@@ -48,7 +48,7 @@ const logEventSchema = z.discriminatedUnion('type', [
 
 export type LogEvent = z.output<typeof logEventSchema>;
 
-export class EventLogError extends Error {
+class EventLogError extends Error {
     constructor(lineNumber: number, reason: string) {
         super(`line ${lineNumber}: ${reason}`);
         this.name = 'EventLogError';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Card, HStack, Metric, Row, RowGroup, Sheet, Text } from '@/components';
 import { useFormat } from '@/hooks/use-format';
-import { formatTime, measureTime } from '@/locale';
+import { formatMeasuredTime, measureTime } from '@/locale';
 import type { Sectional } from '@/metrics/types';
 
 const EARLIER_SECTIONAL_COUNT = 3;
@@ -19,10 +19,6 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 type Split = Pick<Sectional, 'distanceM' | 'rawS' | 'isEstimated'>;
-
-function formatSplit({ rawS, isEstimated }: Split): string {
-    return `${isEstimated ? '~' : ''}${formatTime(rawS)}`;
-}
 
 /** The latest sectional and the three before it. A tap lists them all, latest first. */
 export function SectionalTiles({ sectionals }: { sectionals: Split[] }): ReactElement {
@@ -41,7 +37,7 @@ export function SectionalTiles({ sectionals }: { sectionals: Split[] }): ReactEl
                     color="chartPrimary"
                     label={t(`live.lastSectional.${format.units}`)}
                     {...measureTime(latest?.rawS ?? null)}
-                    {...(latest && { value: formatSplit(latest) })}
+                    {...(latest && { value: formatMeasuredTime(latest) })}
                 />
             </Card>
             <Card
@@ -60,7 +56,7 @@ export function SectionalTiles({ sectionals }: { sectionals: Split[] }): ReactEl
                         <Text variant="detail" color="textMuted" isTabular>
                             {format.formatDistance(sectional.distanceM)}
                         </Text>
-                        <Text variant="figureSmall">{formatSplit(sectional)}</Text>
+                        <Text variant="figureSmall">{formatMeasuredTime(sectional)}</Text>
                     </HStack>
                 ))}
             </Card>
@@ -76,7 +72,7 @@ export function SectionalTiles({ sectionals }: { sectionals: Split[] }): ReactEl
                             emphasis="value"
                             title={format.formatDistance(sectional.distanceM)}
                             subtitle={sectional.isEstimated ? t('live.estimated') : undefined}
-                            right={<Text variant="figure">{formatSplit(sectional)}</Text>}
+                            right={<Text variant="figure">{formatMeasuredTime(sectional)}</Text>}
                         />
                     ))}
                 </RowGroup>
