@@ -13,7 +13,7 @@ export const ORIGIN = { lat: -33.9, lon: 151.23 };
 /** `[value, durationS]`. */
 type Phase = readonly [number, number];
 
-export function expandPhases(phases: readonly Phase[]): number[] {
+function expandPhases(phases: readonly Phase[]): number[] {
     return phases.flatMap(([value, durationS]) => new Array<number>(durationS).fill(value));
 }
 

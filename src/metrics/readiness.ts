@@ -10,7 +10,7 @@ import type { DailyHrv, Limb, WorkloadRow } from './types';
 export const READINESS_COMPONENTS = ['hrv', 'load', 'recovery'] as const;
 export type ReadinessComponent = (typeof READINESS_COMPONENTS)[number];
 
-export const READINESS_WEIGHTS: Record<ReadinessComponent, number> = {
+const READINESS_WEIGHTS: Record<ReadinessComponent, number> = {
     hrv: 0.5,
     load: 0.3,
     recovery: 0.2,
@@ -62,7 +62,7 @@ export interface Readiness extends DailyReadiness {
     isPeaking: boolean;
 }
 
-export function getHrvStatus(readings: readonly DailyHrv[], date: string): HrvStatus {
+function getHrvStatus(readings: readonly DailyHrv[], date: string): HrvStatus {
     const firstDate = addDays(date, -LOOKBACK_DAY_COUNT);
     let todayMs: number | null = null;
     let totalMs = 0;

@@ -16,7 +16,7 @@ const HARD_EFFORT_MARGIN_BPM = 10;
 /** Without a hard effort, the hard work lasts while heart rate is at this share of the peak. */
 const HARD_WORK_PEAK_RATIO = 0.95;
 /** An easy canter outscores a gallop, so scores of sessions with a lower peak are not compared. */
-export const MIN_COMPARABLE_PEAK_BPM = 180;
+const MIN_COMPARABLE_PEAK_BPM = 180;
 
 export interface RecoveryOrigin {
     origin: 'stop' | 'hardWorkEnd';

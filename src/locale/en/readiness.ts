@@ -43,7 +43,7 @@ export const readiness = {
         empty: 'No readings in the last four weeks. Take one at rest, before work and feed.',
         description: 'Morning HRV over four weeks. The latest is {{value}} ms.',
     },
-    recovery: { value: '{{score}} · {{day}}', none: 'No gallop in 14 days' },
+    recovery: { value: '{{score}} · {{day}}', none: 'None in 14 days' },
     flag: {
         title: 'Uneven stride · {{day}}',
         single: 'The {{limb}} differed from the other side by {{percent}}%.',

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NOTES_LENGTH } from '@/account/schemas';
 import type { Session } from '@/api/types';
 import {
     Avatar,
@@ -22,7 +23,6 @@ import { formatSessionStart, getGoingOptions, getIntensityOptions, getOptions } 
 
 import { SessionRoute } from './session-route';
 
-const MAX_NOTES_LENGTH = 10_000;
 const FIELD_NAMES = [
     'horseId',
     'workType',

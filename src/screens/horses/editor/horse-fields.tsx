@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NOTES_LENGTH } from '@/account/schemas';
 import { ChoiceField, RowGroup, SelectField, SwitchField, TextField } from '@/components';
 import { getOptions } from '@/locale';
 
-import { MAX_NOTES_LENGTH } from './horse-form';
 import { PeopleFields } from './people-fields';
 import type { HorseEditor } from './use-horse-editor';
 

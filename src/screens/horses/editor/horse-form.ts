@@ -4,9 +4,8 @@ import { createNameSchema, MAX_HORSE_NAME_LENGTH } from '@/account/schemas';
 import type { Horse, Stable } from '@/api/types';
 import { i18n } from '@/locale';
 
-// These limits are the server's.
+// This limit is the server's.
 const MIN_FOAL_YEAR = 1970;
-export const MAX_NOTES_LENGTH = 10_000;
 
 export interface HorseFormValues extends Pick<
     Horse,

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NOTES_LENGTH } from '@/account/schemas';
 import type { Horse, WorkType } from '@/api/types';
 import {
     Button,
@@ -29,7 +30,6 @@ import { addDays } from '@/metrics/dates';
 import { useServices } from '@/runtime/runtime-provider';
 
 import { SubmitFooter } from '../../auth/components/submit-footer';
-import { MAX_NOTES_LENGTH } from '../editor/horse-form';
 import { canAddToHorse, createHorseOption } from '../horse-options';
 
 import {
