@@ -4,6 +4,7 @@ import {
     formatCountdown,
     formatDuration,
     formatElapsed,
+    formatMeasuredTime,
     formatNumber,
     formatSignedNumber,
     formatTime,
@@ -36,6 +37,10 @@ test('a formatted time reads back within half a tenth', () => {
         }),
         { seed: 1 },
     );
+});
+
+test('an estimated time is marked', () => {
+    expect(formatMeasuredTime({ rawS: 12.7, isEstimated: true })).toBe('~12.7');
 });
 
 test('a time has a unit only under one minute', () => {

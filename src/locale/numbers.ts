@@ -57,6 +57,13 @@ export function formatTime(seconds: number | null): string {
     return `${formatWholeSeconds(Math.floor(tenths / 10))}.${tenths % 10}`;
 }
 
+/** `formatTime` of `rawS`, prefixed with `~` when the time spans a GPS gap. */
+export function formatMeasuredTime(
+    time: { rawS: number; isEstimated: boolean } | null | undefined,
+): string {
+    return (time?.isEstimated ? '~' : '') + formatTime(time?.rawS ?? null);
+}
+
 /** `formatTime`, with the unit `s` for a time under one minute. */
 export function measureTime(seconds: number | null): Measurement {
     const value = formatTime(seconds);

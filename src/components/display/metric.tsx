@@ -14,6 +14,9 @@ const FIGURE_VARIANTS = {
     hero: 'figureHero',
 } as const;
 
+/** Keeps the unit on its figure's line in a three-column grid. */
+const MAX_UNIT_FONT_SCALE = 1.1;
+
 type MetricAlign = 'left' | 'center' | 'right';
 
 const FLEX_ALIGNMENTS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
@@ -66,7 +69,11 @@ export function Metric({
                     {value}
                 </Text>
                 {unit ? (
-                    <Text variant={isLarge ? 'detail' : 'caption'} color={mutedColor}>
+                    <Text
+                        maxFontSizeMultiplier={MAX_UNIT_FONT_SCALE}
+                        variant={isLarge ? 'detail' : 'caption'}
+                        color={mutedColor}
+                    >
                         {unit}
                     </Text>
                 ) : null}

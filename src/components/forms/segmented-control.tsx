@@ -75,7 +75,8 @@ export function SegmentedControl<Value>({
                                 variant="label"
                                 color={isSelected ? 'text' : 'textMuted'}
                                 align="center"
-                                maxFontSizeMultiplier={1.2}
+                                numberOfLines={1}
+                                adjustsFontSizeToFit
                             >
                                 {option.label}
                             </Text>

@@ -84,6 +84,7 @@ export function ChildHeader({
                         isTabular={false}
                         align="center"
                         numberOfLines={2}
+                        adjustsFontSizeToFit
                     >
                         {title}
                     </Text>

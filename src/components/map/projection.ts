@@ -42,7 +42,7 @@ function getLevellingRotationRad(offsets: Offset[]): number {
 function getSpan(values: number[]): { middleM: number; extentM: number } {
     const min = Math.min(...values);
     const max = Math.max(...values);
-    return { middleM: (min + max) / 2, extentM: Math.max(max - min, MIN_EXTENT_M) };
+    return { middleM: (min + max) / 2, extentM: max - min };
 }
 
 /**
@@ -66,6 +66,7 @@ export function createProjection(
     const scale = Math.min(
         (width - 2 * padding) / horizontal.extentM,
         (height - 2 * padding) / vertical.extentM,
+        width / MIN_EXTENT_M,
     );
 
     return {

@@ -53,7 +53,7 @@ function smoothVertices(vertices: TraceVertex[]): TraceVertex[] {
 }
 
 /** Drops points without a position, and thins the rest to a bounded count that keeps the last. */
-export function createVertices(trace: MapPoint[]): TraceVertex[] {
+export function createVertices(trace: readonly MapPoint[]): TraceVertex[] {
     let runIndex = 0;
     const points = trace.map(({ timeMs, lat, lon, speedMs, gapCount }, index) => {
         if (lat === null || gapCount !== trace[Math.max(0, index - 1)].gapCount) runIndex++;

@@ -53,7 +53,7 @@ interface TrackMapProps extends PropsWithChildren {
     /** The text alternative. */
     label: string;
     track: TrackGeometry | null;
-    trace?: MapPoint[];
+    trace?: readonly MapPoint[];
     sectionals?: MapSectional[];
     /** Time of the horse's marker: `last` for a live map. No marker when omitted. */
     positionTimeMs?: number | 'last';

@@ -8,6 +8,7 @@ import { useTrack } from '@/hooks/use-records';
 import {
     formatDuration,
     formatElapsed,
+    formatMeasuredTime,
     formatNumber,
     measureHeartRate,
     measureTime,
@@ -55,15 +56,14 @@ function useFigures(session: Session): Figure[] {
 
     const headlineDistanceM = HEADLINE_DISTANCE_M[format.units];
     const closingTime = findTimedDistance(metrics.closingTimes, headlineDistanceM);
-    const closingMeasurement = measureTime(closingTime?.rawS ?? null);
     return [
         { label: t('overview.time'), ...measureTime(metrics.fastestEffortDurationS) },
         topSpeed,
         peakHr,
         {
             label: t('overview.last', { distance: format.formatDistance(headlineDistanceM) }),
-            value: (closingTime?.isEstimated ? '~' : '') + closingMeasurement.value,
-            unit: closingMeasurement.unit,
+            value: formatMeasuredTime(closingTime),
+            unit: measureTime(closingTime?.rawS ?? null).unit,
         },
         {
             label: t('overview.longestStride'),

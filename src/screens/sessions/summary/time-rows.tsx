@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { HStack, Text } from '@/components';
-import { formatTime } from '@/locale';
+import { formatMeasuredTime, formatTime } from '@/locale';
 import type { TimedDistance } from '@/metrics/types';
 
 const styles = StyleSheet.create((theme, runtime) => ({
@@ -47,11 +47,10 @@ interface TimeRowProps {
 export function TimeRow({ label, time, isAdjusted, barShare }: TimeRowProps): ReactElement {
     const { t } = useTranslation('summary');
     const raw = formatTime(time.rawS);
-    const adjusted = isAdjusted ? formatTime(time.adjustedS) : raw;
+    const adjustedS = isAdjusted ? time.adjustedS : time.rawS;
     const row = isAdjusted
-        ? t('times.rowAdjusted', { label, raw, adjusted })
+        ? t('times.rowAdjusted', { label, raw, adjusted: formatTime(adjustedS) })
         : t('times.rowUnadjusted', { label, raw });
-    const prefix = time.isEstimated ? '~' : '';
     return (
         <HStack
             accessible
@@ -67,7 +66,7 @@ export function TimeRow({ label, time, isAdjusted, barShare }: TimeRowProps): Re
                 {barShare !== undefined && <View style={styles.bar(barShare, barShare === 1)} />}
             </View>
             <Text variant="figureSmall" align="right" style={styles.raw}>
-                {prefix + raw}
+                {formatMeasuredTime(time)}
             </Text>
             <Text
                 variant="bodyStrong"
@@ -76,7 +75,7 @@ export function TimeRow({ label, time, isAdjusted, barShare }: TimeRowProps): Re
                 isTabular
                 style={styles.adjusted}
             >
-                {prefix + adjusted}
+                {formatMeasuredTime({ ...time, rawS: adjustedS })}
             </Text>
         </HStack>
     );
