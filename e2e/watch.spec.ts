@@ -4,16 +4,21 @@ import { showWatch } from './support/live';
 import { prepareSession } from './support/recording';
 import { expect, test } from './support/test';
 
-test('acceptance 11: Start on the watch opens Live Session, and the watch shows heart rate, distance and pace', async ({
-    apiUrl,
-    page,
-    phone,
-}) => {
+async function prepareWatch(apiUrl, phone) {
     const stable = await createSmallStable(apiUrl);
     const watch = await showWatch(phone);
     await phone.signIn(stable.trainer);
     await prepareSession(phone, stable.horse.id);
     await expect(watch).toContainText(stable.horse.name);
+    return watch;
+}
+
+test('acceptance 11: Start on the watch opens Live Session, and the watch shows heart rate, distance and pace', async ({
+    apiUrl,
+    page,
+    phone,
+}) => {
+    const watch = await prepareWatch(apiUrl, phone);
 
     await watch.getByRole('button', { name: 'Start' }).click();
     await phone.advanceClock(45_000);
@@ -32,10 +37,7 @@ test('a confirmed Stop on the watch starts recovery on the phone', async ({
     page,
     phone,
 }) => {
-    const stable = await createSmallStable(apiUrl);
-    const watch = await showWatch(phone);
-    await phone.signIn(stable.trainer);
-    await prepareSession(phone, stable.horse.id);
+    const watch = await prepareWatch(apiUrl, phone);
     await watch.getByRole('button', { name: 'Start' }).click();
     await phone.advanceClock(69_000);
 

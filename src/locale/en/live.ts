@@ -11,11 +11,11 @@ export const live = {
     },
     offline: {
         title: 'No signal',
-        message: 'Live figures return when you have signal. Riders keep recording without it.',
+        message: 'Live figures return with your signal. Riders keep recording.',
     },
     unreachable: {
         title: 'Reconnecting',
-        message: 'Firstlot cannot be reached just now. Riders keep recording without it.',
+        message: 'Firstlot cannot be reached just now. Riders keep recording.',
     },
     lastDistance: 'Last {{distance}}',
     recovering: 'Recovering',
@@ -23,12 +23,21 @@ export const live = {
     staleAge: 'Last heard {{duration}} ago',
     sensorLost: '{{sensor}} lost',
     earlierToday: 'Earlier today',
-    closingTime: { metric: 'last 600 in {{time}}', imperial: 'last 3 f in {{time}}' },
+    // No-break spaces keep the phrase on one line.
+    closingTime: {
+        metric: 'last\u00a0600\u00a0in\u00a0{{time}}',
+        imperial: 'last\u00a03\u00a0f\u00a0in\u00a0{{time}}',
+    },
     uneven: 'Uneven',
     horse: {
         staleMessage: 'Not live. Last heard {{duration}} ago',
         closingTimes: 'Closing times',
         closingTimesEmpty: 'They appear once the horse picks up pace.',
+        longestClosingTime: '{{distance}} in {{time}}',
+        splits: 'Splits',
+        latestFirst: 'Latest first',
+        splitsEmpty: 'The first appears after {{distance}}.',
+        splitAt: 'At {{distance}}',
         recovery: 'Recovery',
         recoveryLeft: 'Recovery left',
         peakHeartRate: 'Peak heart rate',

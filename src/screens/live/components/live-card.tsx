@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
-import SignalLow from 'lucide-react-native/icons/signal-low';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,7 +37,7 @@ function Warnings({ session: { readings, staleAgeMs } }: SessionProps): ReactEle
             {staleAgeMs !== null && (
                 <Badge
                     tone="warning"
-                    icon={SignalLow}
+                    icon={ClockAlert}
                     label={t('staleAge', { duration: formatDuration(staleAgeMs) })}
                 />
             )}

@@ -1,5 +1,5 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import SignalLow from 'lucide-react-native/icons/signal-low';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,10 +31,10 @@ import {
 import { DropoutBanners } from '../../record/components/dropout-banners';
 import { FigureRow, HeartRateFigure, SpeedFigure } from '../../record/components/hero-figures';
 import { MapCard } from '../../record/components/map-card';
-import { SectionalTiles } from '../../record/components/sectional-tiles';
 import { getSectionals } from '../figures';
 import { ClosingTimesCard } from './closing-times-card';
 import { DisconnectedState } from './disconnected-state';
+import { SplitsCard } from './splits-card';
 
 const styles = StyleSheet.create({
     map: { flexGrow: 1, minHeight: 190 },
@@ -64,7 +64,7 @@ function Header({
             />
             {staleAgeMs !== null && (
                 <Banner
-                    icon={SignalLow}
+                    icon={ClockAlert}
                     message={t('horse.staleMessage', { duration: formatDuration(staleAgeMs) })}
                 />
             )}
@@ -92,7 +92,7 @@ function MapAndTimes({ session }: SessionProps): ReactElement {
                 />
             </View>
             <ClosingTimesCard closingTimes={session.readings.closingTimes} />
-            <SectionalTiles sectionals={sectionals} />
+            <SplitsCard sectionals={sectionals} />
         </>
     );
 }
