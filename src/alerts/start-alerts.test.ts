@@ -34,6 +34,7 @@ async function startWithWorkload(initialWorkload) {
     };
     const store = createStore(() => ({
         current: { repository, choices: createStore(() => ({})) },
+        contexts: [],
     }));
     startAlerts({ services, stables: { store }, preferences });
 
