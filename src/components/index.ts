@@ -17,15 +17,8 @@ export { ProgressRing, ScoreRing } from './display/rings';
 export { Banner, Notice } from './feedback/notice';
 export { PendingCloud } from './feedback/pending-cloud';
 export { Spinner } from './feedback/spinner';
-export {
-    EmptyState,
-    ErrorState,
-    LoadingState,
-    OfflineState,
-    PermissionState,
-} from './feedback/states';
+export { EmptyState, ErrorState, LoadingState, OfflineState } from './feedback/states';
 export { Chips } from './forms/chips';
-export { DateRangeRows, DateRow } from './forms/date-rows';
 export { FieldError, FieldFrame } from './forms/field-frame';
 export {
     ChoiceField,
@@ -40,18 +33,18 @@ export {
 export { SegmentedControl } from './forms/segmented-control';
 export { MultiSelectRow, SelectRow, SelectSheet, type SelectOption } from './forms/select';
 export { SliderRow } from './forms/slider-row';
-export { SearchInput, TextInput } from './forms/text-input';
+export { SearchInput } from './forms/text-input';
 export { CheckRow, SwitchRow } from './forms/toggle-rows';
 export { useUnsavedChangesGuard } from './forms/use-unsaved-changes-guard';
 export { Card } from './layout/card';
 export { goBack } from './layout/go-back';
 export { AccentHeader } from './layout/headers';
 export { CardHeading, PageHeading, SectionHeading } from './layout/headings';
-export { Divider, Row, RowGroup, RowList } from './layout/row';
+export { Row, RowGroup, RowList } from './layout/row';
 export { FLOATING_ACTION_CLEARANCE } from './layout/screen-frame';
 export { EditorScreen, Screen, TabScreen } from './layout/screens';
 export { TrackMap } from './map/track-map';
-export { ActionMenu, ActionSheet, type MenuAction } from './overlays/action-menu';
+export { ActionMenu, type MenuAction } from './overlays/action-menu';
 export { ConfirmationHost, requestConfirmation } from './overlays/confirmation';
 export { Sheet } from './overlays/sheet';
 export { showToast, ToastHost } from './overlays/toast';

@@ -115,17 +115,3 @@ export function ErrorState(props: FailureStateProps): ReactElement {
 export function OfflineState(props: FailureStateProps): ReactElement {
     return <FailureState kind="offline" {...props} />;
 }
-
-interface PermissionStateProps extends Pick<EmptyStateProps, 'title' | 'message' | 'icon'> {
-    onOpenSettings: () => void;
-}
-
-export function PermissionState({ onOpenSettings, ...props }: PermissionStateProps): ReactElement {
-    const { t } = useTranslation();
-    return (
-        <EmptyState
-            {...props}
-            action={{ label: t('actions.openSettings'), onPress: onOpenSettings }}
-        />
-    );
-}

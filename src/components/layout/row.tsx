@@ -9,7 +9,7 @@ import {
     type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import { Divider as PaperDivider } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName } from '@/theme/tokens';
@@ -37,10 +37,6 @@ const styles = StyleSheet.create((theme) => ({
     mutedText: { maxWidth: '55%', flexShrink: 0 },
 }));
 
-export function Divider(): ReactElement {
-    return <PaperDivider bold />;
-}
-
 /** Separates the rendered `children` with hairlines. */
 export function RowList({ children }: PropsWithChildren): ReactElement {
     return (
@@ -49,7 +45,7 @@ export function RowList({ children }: PropsWithChildren): ReactElement {
                 .filter(isValidElement)
                 .map((child, index) => (
                     <Fragment key={child.key}>
-                        {index > 0 && <Divider />}
+                        {index > 0 && <Divider bold />}
                         {child}
                     </Fragment>
                 ))}

@@ -22,7 +22,7 @@ interface ActionMenuProps {
     actions: (MenuAction | false | null | undefined)[];
 }
 
-export function ActionSheet({
+function ActionSheet({
     actions,
     ...sheetProps
 }: ActionMenuProps & { isOpen: boolean; onClose: () => void }): ReactElement {

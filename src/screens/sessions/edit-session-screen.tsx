@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NOTES_LENGTH } from '@/account/schemas';
 import type { Session } from '@/api/types';
 import {
-    Avatar,
     Button,
     EditorScreen,
     RowGroup,
@@ -21,6 +20,7 @@ import { useToday } from '@/hooks/use-today';
 import { useTrySave } from '@/hooks/use-try-save';
 import { formatSessionStart, getGoingOptions, getIntensityOptions, getOptions } from '@/locale';
 
+import { canAddToHorse, createHorseOption } from '../horses/horse-options';
 import { SessionRoute } from './session-route';
 
 const FIELD_NAMES = [
@@ -55,12 +55,8 @@ function SessionEditor({ session }: { session: Session }): ReactElement {
 
     const notSetOption = { value: null, label: t('edit.notSet') };
     const horseOptions = horses
-        .filter((horse) => horse.id === session.horseId || !(horse.archived || horse.isReadOnly))
-        .map(({ id, name, colour }) => ({
-            value: id,
-            label: name,
-            left: <Avatar name={name} colour={colour} size={32} />,
-        }));
+        .filter((horse) => horse.id === session.horseId || canAddToHorse(horse))
+        .map(createHorseOption);
     // The chosen going stays listed when the track changes to a surface with another scale.
     const chosenGoingOptions = going ? [{ value: going, label: t(`common:going.${going}`) }] : [];
     const goingOptions = uniqBy(
