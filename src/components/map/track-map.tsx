@@ -80,7 +80,10 @@ export function TrackMap({
         const outline = track && placeOutline(track, selectWorkVertices(vertices));
         const coordinates = [...(outline ?? []), ...vertices];
         if (width === 0 || coordinates.length === 0) return null;
-        const levelledCoordinates = isNorthUp ? [] : (outline ?? vertices);
+        // A closed outline repeats its first point, which would tilt the principal axis.
+        const levelledCoordinates = isNorthUp
+            ? []
+            : (outline?.slice(outline.length > 2 ? 1 : 0) ?? vertices);
         const projection = createProjection(coordinates, levelledCoordinates, {
             width,
             height,
