@@ -17,7 +17,7 @@ const MIN_V200_TOP_BPM = 160;
 const V200_BPM = 200;
 const MAX_V200_MS = 25;
 
-const REFERENCE_SPEED_MS = 15;
+export const REFERENCE_SPEED_MS = 15;
 const MIN_STRIDE_SPEED_RANGE_MS = 1;
 const MIN_STRIDE_SAMPLE_COUNT = 8;
 

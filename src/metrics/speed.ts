@@ -2,7 +2,7 @@ import type { Trace } from './trace/trace';
 
 const TOP_SPEED_WINDOW_MS = 3000;
 /** 15 s per 200 m. */
-const FAST_WORK_SPEED_MS = 13.3;
+export const FAST_WORK_SPEED_MS = 13.3;
 
 /** The mean speed of the 3 s that end at point `index`, or `null` if they were not all observed. */
 export function getSustainedSpeedMs(trace: Trace, index: number): number | null {

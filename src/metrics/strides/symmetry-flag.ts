@@ -3,7 +3,7 @@ export type SymmetryFlag = 'single' | 'consecutive';
 
 const SINGLE_SESSION_THRESHOLD_PERCENT = 15;
 export const CONSECUTIVE_SESSION_THRESHOLD_PERCENT = 10;
-const CONSECUTIVE_SESSION_COUNT = 3;
+export const CONSECUTIVE_SESSION_COUNT = 3;
 
 /**
  * Returns the flag of the latest assessed session in `indexHistory`.

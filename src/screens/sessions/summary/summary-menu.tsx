@@ -19,6 +19,7 @@ import { createOutlinePoints } from '@/tracks/lap';
 import { filterPositioned, getCentre } from '@/tracks/path';
 
 import type { SessionTrace } from '../use-session-trace';
+import { useExportActions } from './use-export-actions';
 
 function useTrackActions(session: Session, trace: SessionTrace | null): MenuAction[] {
     const { t } = useTranslation('summary');
@@ -70,6 +71,7 @@ export function SummaryMenu({ session, trace, canEdit }: SummaryMenuProps): Reac
     const trySave = useTrySave();
     const { canEditSession } = usePermissions();
     const trackActions = useTrackActions(session, trace);
+    const exportActions = useExportActions(session, trace);
 
     async function deleteSession(): Promise<void> {
         const isConfirmed = await requestConfirmation({
@@ -100,6 +102,7 @@ export function SummaryMenu({ session, trace, canEdit }: SummaryMenuProps): Reac
                         icon: Scissors,
                         onPress: () => router.push(`/sessions/${session.id}/trim`),
                     },
+                ...exportActions,
                 ...trackActions,
                 canEditSession(session) && {
                     label: t('menu.delete'),

@@ -1,0 +1,1 @@
+export { HorseDetailScreen as default } from '@/screens/horses/detail/horse-detail-screen';
