@@ -21,11 +21,21 @@ const sharing: SharingService = {
     shareImage: async (image, fileName) => downloadFile(image.uri, fileName),
 };
 
+/** The browser captures an SVG without its web fonts, and would set its labels in a serif. */
+function addFallbackFont(): void {
+    document.querySelectorAll<SVGElement>('svg text').forEach((label) => {
+        label.style.fontFamily = `${label.getAttribute('font-family')}, sans-serif`;
+    });
+}
+
 const viewCapture: ViewCaptureService = {
     ...createFakeViewCapture(),
-    capture: async (view, { widthPx, heightPx }) => ({
-        uri: await captureRef(view, { result: 'data-uri', width: widthPx, height: heightPx }),
-    }),
+    capture: async (view, { widthPx, heightPx }) => {
+        addFallbackFont();
+        return {
+            uri: await captureRef(view, { result: 'data-uri', width: widthPx, height: heightPx }),
+        };
+    },
 };
 
 export async function loadBrowserHost(): Promise<DevHost> {

@@ -6,7 +6,7 @@ import { getHorseAge } from '@/metrics/horse-age';
 import { DEMO_ACCOUNTS } from '../demo-accounts';
 import { FAKE_KITS } from '../fakes/kits';
 import { createTrackCourse, HOME_TRACK, type TemplateTrack } from '../simulator/course';
-import { addHorse, addKit, addMember, addTrack, type SeedStable } from './builders';
+import { addHorse, addKit, addMember, addReport, addTrack, type SeedStable } from './builders';
 import { planHistory, type Upload } from './demo-history';
 import { DEMO_HORSES, type DemoHorse } from './demo-horses';
 
@@ -38,7 +38,7 @@ async function sendUploads(uploads: Upload[]): Promise<void> {
     );
 }
 
-/** Adds the demo horses, tracks, kits, members and history to an empty stable. */
+/** Adds the demo horses, tracks, kits, members, history and reports to an empty stable. */
 export async function populateDemoStable(stable: SeedStable): Promise<void> {
     const { id: sandTrackId } = await addTrack(stable, {
         name: 'Inner Sand',
@@ -55,7 +55,7 @@ export async function populateDemoStable(stable: SeedStable): Promise<void> {
     }
     const selectHorseIds = (key: keyof DemoHorse): string[] =>
         horseIds.filter((_, index) => DEMO_HORSES[index][key]);
-    const [rider] = await Promise.all([
+    const [rider, owner] = await Promise.all([
         addMember(stable, 'jockey', selectHorseIds('isRiddenByDemoRider'), DEMO_ACCOUNTS.rider),
         addMember(stable, 'owner', selectHorseIds('isOwnedByDemoOwner'), DEMO_ACCOUNTS.owner),
     ]);
@@ -73,4 +73,8 @@ export async function populateDemoStable(stable: SeedStable): Promise<void> {
             }),
         ),
     );
+
+    for (const horseId of selectHorseIds('isOwnedByDemoOwner')) {
+        await addReport(stable, { horseId, ownerIds: [owner.membershipId], dayCount: 90 });
+    }
 }

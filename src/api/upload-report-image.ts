@@ -2,7 +2,7 @@ import { type ApiClient, unwrapResponse } from './client';
 import type { Report } from './types';
 
 export const REPORT_IMAGE_FIELD = 'image';
-/** Allows for about 500 kB on a weak mobile signal. */
+/** Allows for an image of 1 to 2 MB on a slow mobile connection. */
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** `form` holds the PNG file in the field `REPORT_IMAGE_FIELD`. */

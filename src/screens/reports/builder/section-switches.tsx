@@ -1,9 +1,10 @@
 import xor from 'lodash/xor';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup, SwitchRow } from '@/components';
+import { Icon, RowGroup, SwitchRow } from '@/components';
 import { buildSnapshot, hasSectionData } from '@/metrics/report/build-snapshot';
 import { SECTION_KINDS, type SectionKind } from '@/metrics/report/types';
 
@@ -25,15 +26,12 @@ export function SectionSwitches({
     const { field, fieldState } = useController({ control, name: 'sections' });
     const contents = input ? buildSnapshot({ ...input, sections: SECTION_KINDS }).contents : [];
 
-    function describeAvailability(kind: SectionKind): string {
+    function getDataWarning(kind: SectionKind): string | null {
         const content = contents.find((item) => item.kind === kind);
-        const description = t(`sections.${kind}.description`);
-        if (!content || (kind === 'sectionals' && detailsQuery.status !== 'success')) {
-            return description;
-        }
+        if (!content || (kind === 'sectionals' && detailsQuery.status !== 'success')) return null;
         if (!hasSectionData(content)) return t('builder.noData');
         const isInsufficient = 'verdict' in content && content.verdict === 'insufficient';
-        return isInsufficient ? t('builder.tooLittleData') : description;
+        return isInsufficient ? t('builder.tooLittleData') : null;
     }
 
     function toggleSection(kind: SectionKind): void {
@@ -43,15 +41,28 @@ export function SectionSwitches({
 
     return (
         <RowGroup label={t('builder.sections')} error={fieldState.error?.message}>
-            {SECTION_KINDS.map((kind) => (
-                <SwitchRow
-                    key={kind}
-                    title={t(`sections.${kind}.name`)}
-                    subtitle={describeAvailability(kind)}
-                    value={field.value.includes(kind)}
-                    onChange={() => toggleSection(kind)}
-                />
-            ))}
+            {SECTION_KINDS.map((kind) => {
+                const warning = getDataWarning(kind);
+                const isOn = field.value.includes(kind);
+                return (
+                    <SwitchRow
+                        key={kind}
+                        title={t(`sections.${kind}.name`)}
+                        subtitle={warning ?? t(`sections.${kind}.description`)}
+                        left={
+                            warning !== null && (
+                                <Icon
+                                    icon={CircleAlert}
+                                    size={20}
+                                    color={isOn ? 'warning' : 'textMuted'}
+                                />
+                            )
+                        }
+                        value={isOn}
+                        onChange={() => toggleSection(kind)}
+                    />
+                );
+            })}
         </RowGroup>
     );
 }

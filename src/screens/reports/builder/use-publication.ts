@@ -8,8 +8,8 @@ import { buildSnapshot, type SnapshotInput } from '@/metrics/report/build-snapsh
 import { useRuntime } from '@/runtime/runtime-provider';
 import type { Repository } from '@/sync/repository';
 
+import { createRecordInput } from './record-input';
 import type { ReportFormValues } from './report-form';
-import { createRecordInput } from './use-snapshot-source';
 
 /** `outdated`: the sync changed the preview. `unsynced`: the server lacks some of the horse's data. */
 export type PublicationResult =

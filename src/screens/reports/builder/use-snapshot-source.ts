@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { Horse, Session, Stable, Track } from '@/api/types';
 import { useHorseSessions } from '@/hooks/use-history';
 import { useUnitSystem } from '@/hooks/use-preferences';
 import { useHorse, useStable, useTracks } from '@/hooks/use-records';
@@ -9,40 +8,13 @@ import { selectSessionsInRange, type SnapshotInput } from '@/metrics/report/buil
 import { findFastestFinish } from '@/metrics/report/time-sections';
 import type { DateRange } from '@/metrics/report/types';
 
-interface StoredRecords {
-    stable: Stable | null;
-    horse: Horse | null;
-    tracks: Track[];
-    sessions: Session[];
-}
-
-type RecordInput = Pick<SnapshotInput, 'stableName' | 'horse' | 'sessions'>;
+import { createRecordInput } from './record-input';
 
 export interface SnapshotSource {
     /** `null` until a horse is chosen. */
     input: Omit<SnapshotInput, 'sections'> | null;
     /** The download of the sectionals, which are not part of a session's summary. */
     detailsQuery: Pick<UseQueryResult, 'status' | 'refetch'>;
-}
-
-export function createRecordInput({
-    stable,
-    horse,
-    tracks,
-    sessions,
-}: StoredRecords): RecordInput | null {
-    if (stable === null || horse === null) return null;
-    const surfaceByTrackId = new Map<string | null, Track['surface']>(
-        tracks.map(({ id, surface }) => [id, surface]),
-    );
-    return {
-        stableName: stable.name,
-        horse,
-        sessions: sessions.map((session) => ({
-            ...session,
-            surface: surfaceByTrackId.get(session.trackId) ?? null,
-        })),
-    };
 }
 
 export function useSnapshotSource(horseId: string, range: DateRange): SnapshotSource {

@@ -21,11 +21,16 @@ const styles = StyleSheet.create({
     badge: { flexShrink: 0 },
 });
 
+/** Joins each number to the word after it with a no-break space. */
+function preventUnitWrapping(text: string): string {
+    return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 function SectionChart({
     content,
-    isImage,
+    imageColumnCount,
     ...props
-}: SectionChartProps<SectionContent> & { isImage: boolean }): ReactElement {
+}: SectionChartProps<SectionContent> & Pick<SectionCardProps, 'imageColumnCount'>): ReactElement {
     switch (content.kind) {
         case 'speed':
             return <SpeedChart content={content} {...props} />;
@@ -42,8 +47,9 @@ function SectionChart({
         case 'notes':
             return (
                 <NotesTimeline
-                    content={content}
-                    maxLineCount={isImage ? IMAGE_NOTE_LINE_COUNT : undefined}
+                    notes={content.notes}
+                    columnCount={imageColumnCount}
+                    maxLineCount={imageColumnCount && IMAGE_NOTE_LINE_COUNT}
                 />
             );
     }
@@ -52,16 +58,20 @@ function SectionChart({
 interface SectionCardProps {
     content: SectionContent;
     wording: ReportWording;
-    /** The card is a cell in a row of the exported image. */
-    isImage?: boolean;
+    /** Set when the card is a cell in a row of the exported image. */
+    imageColumnCount?: number;
 }
 
-export function SectionCard({ content, wording, isImage = false }: SectionCardProps): ReactElement {
+export function SectionCard({
+    content,
+    wording,
+    imageColumnCount,
+}: SectionCardProps): ReactElement {
     const { t } = useTranslation('reports');
     const name = t(`sections.${content.kind}.name`);
     const { title = name, sentence, badge } = describeSection(content, wording);
     return (
-        <Card aria-label={name} gap={4} style={isImage ? styles.imageCard : undefined}>
+        <Card aria-label={name} gap={4} style={imageColumnCount ? styles.imageCard : undefined}>
             <VStack gap={1}>
                 <CardHeading
                     title={title}
@@ -74,7 +84,7 @@ export function SectionCard({ content, wording, isImage = false }: SectionCardPr
                     }
                 />
                 <Text variant="detail" color="textMuted">
-                    {sentence}
+                    {preventUnitWrapping(sentence)}
                 </Text>
             </VStack>
             {hasSectionData(content) && (
@@ -83,7 +93,7 @@ export function SectionCard({ content, wording, isImage = false }: SectionCardPr
                         content={content}
                         label={sentence}
                         format={wording.format}
-                        isImage={isImage}
+                        imageColumnCount={imageColumnCount}
                     />
                 </VStack>
             )}

@@ -12,7 +12,7 @@ import type { SectionChartProps } from './chart-props';
 const BEST_BAR_HEIGHT = 8;
 const MAX_SPLIT_BAR_HEIGHT = 104;
 /** A split's bar has no height at this share of the fastest split's speed. */
-const SPLIT_BASELINE_SHARE = 0.7;
+const SPLIT_BASELINE_SHARE = 0.55;
 const MIN_SPLIT_BAR_SHARE = 0.12;
 const MUTED_BAR_OPACITY = 0.38;
 

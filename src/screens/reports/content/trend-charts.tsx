@@ -2,7 +2,15 @@ import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LineChart, RecoveryChart, Text, type AxisTick, type ChartPoint } from '@/components';
+import {
+    LineChart,
+    Metric,
+    MetricGrid,
+    RecoveryChart,
+    Text,
+    type AxisTick,
+    type ChartPoint,
+} from '@/components';
 import { formatMeasurement, formatNumber, formatShortDate } from '@/locale';
 import { addDays, getDayNumber } from '@/metrics/dates';
 import type { RecoverySection, SpeedSection, SymmetrySection } from '@/metrics/report/types';
@@ -48,33 +56,44 @@ export function SpeedChart({
     label,
     format,
 }: SectionChartProps<SpeedSection>): ReactElement {
+    const { t } = useTranslation('reports', { keyPrefix: 'speed' });
+    const speedsMs = points.map(({ value }) => value);
     const convertPoint = ({ date, value }: TrendPoint): ChartPoint =>
         toChartPoint({ date, value: format.convertSpeed(value) });
     const speeds = points.map(convertPoint);
     const linePoints = line ? [line.from, line.to] : [];
     const [minMs, maxMs] = getSpeedDomainMs([...points, ...linePoints]);
     return (
-        <LineChart
-            label={label}
-            height={CHART_HEIGHT}
-            series={[
-                {
-                    points: speeds,
-                    variant: 'area',
-                    markers: line ? 'last' : 'all',
-                    formatValue: (speed) =>
-                        formatMeasurement({
-                            value: formatNumber(speed, 1),
-                            unit: format.speedUnit,
-                        }),
-                },
-                { points: linePoints.map(convertPoint), variant: 'dotted' },
-            ]}
-            xTicks={createDateTicks(speeds)}
-            formatX={formatDayNumber}
-            yDomain={[format.convertSpeed(minMs), format.convertSpeed(maxMs)]}
-            yUnit={format.speedUnit}
-        />
+        <>
+            <MetricGrid columnCount={2}>
+                <Metric
+                    label={t('latest')}
+                    {...format.measureSpeed(speedsMs[speedsMs.length - 1])}
+                />
+                <Metric label={t('fastest')} {...format.measureSpeed(Math.max(...speedsMs))} />
+            </MetricGrid>
+            <LineChart
+                label={label}
+                height={CHART_HEIGHT}
+                series={[
+                    {
+                        points: speeds,
+                        variant: 'area',
+                        markers: line ? 'last' : 'all',
+                        formatValue: (speed) =>
+                            formatMeasurement({
+                                value: formatNumber(speed, 1),
+                                unit: format.speedUnit,
+                            }),
+                    },
+                    { points: linePoints.map(convertPoint), variant: 'dotted' },
+                ]}
+                xTicks={createDateTicks(speeds)}
+                formatX={formatDayNumber}
+                yDomain={[format.convertSpeed(minMs), format.convertSpeed(maxMs)]}
+                yUnit={format.speedUnit}
+            />
+        </>
     );
 }
 

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -70,15 +71,14 @@ export function LoadChart({
     );
 }
 
-export function NotesTimeline({
-    content: { notes },
-    maxLineCount,
-}: {
-    content: NotesSection;
+interface NotesTimelineProps {
+    notes: NotesSection['notes'];
     maxLineCount?: number;
-}): ReactElement {
+}
+
+function NotesColumn({ notes, maxLineCount }: NotesTimelineProps): ReactElement {
     return (
-        <VStack role="list">
+        <VStack role="list" isFlexible>
             {notes.map(({ date, text }, index) => {
                 const isLast = index === notes.length - 1;
                 return (
@@ -97,5 +97,19 @@ export function NotesTimeline({
                 );
             })}
         </VStack>
+    );
+}
+
+export function NotesTimeline({
+    notes,
+    maxLineCount,
+    columnCount = 1,
+}: NotesTimelineProps & { columnCount?: number }): ReactElement {
+    return (
+        <HStack gap={12} align="flex-start">
+            {chunk(notes, Math.ceil(notes.length / columnCount)).map((columnNotes, index) => (
+                <NotesColumn key={index} notes={columnNotes} maxLineCount={maxLineCount} />
+            ))}
+        </HStack>
     );
 }

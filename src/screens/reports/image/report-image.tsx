@@ -101,7 +101,7 @@ export function ReportImage({ report }: { report: ReportDocument }): ReactElemen
                                 key={content.kind}
                                 content={content}
                                 wording={wording}
-                                isImage
+                                imageColumnCount={columnCount}
                             />
                         ))}
                     </HStack>

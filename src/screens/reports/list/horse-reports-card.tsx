@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { Report } from '@/api/types';
 import { Avatar, Badge, HStack, Row, RowGroup, Text, VStack } from '@/components';
+import { useRecord } from '@/hooks/use-records';
 import { describeHorse, formatDateRange, formatShortDate, joinFacts, toLocalDate } from '@/locale';
 import { useServices } from '@/runtime/runtime-provider';
 
@@ -39,12 +40,15 @@ function ReportBadge({ report, isUnread }: Omit<ReportRowProps, 'today'>): React
 function ReportRow({ report, isUnread, today }: ReportRowProps): ReactElement {
     const { t } = useTranslation('reports');
     const { clock } = useServices();
+    const soleOwnerId = report.recipients?.length === 1 ? report.recipients[0].ownerId : null;
+    const soleOwner = useRecord('memberships', soleOwnerId);
+    const name = soleOwner && (soleOwner.displayName ?? soleOwner.email);
     const offsetMinutes = clock.getUtcOffsetMinutes(Date.parse(report.publishedAt));
     const date = formatShortDate(toLocalDate(report.publishedAt, offsetMinutes));
     return (
         <Row
             title={formatDateRange(report.from, report.to, today)}
-            subtitle={t('list.sent', { date })}
+            subtitle={name ? t('list.sentTo', { date, name }) : t('list.sent', { date })}
             right={<ReportBadge report={report} isUnread={isUnread} />}
             onPress={() => router.push(`/reports/${report.id}`)}
         />

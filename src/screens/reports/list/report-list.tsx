@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/use-today';
 
 import { HorseReportsCard } from './horse-reports-card';
 
-/** A horse with a new report moves to the top, and the list must not scroll past it. */
+/** The list must not scroll past the offline notice when that appears. */
 const FIXED_SCROLL_POSITION = { disabled: true };
 
 const styles = StyleSheet.create((theme) => ({ notice: { paddingBottom: theme.space(2) } }));
@@ -30,6 +30,7 @@ export function ReportList({ reports }: { reports: Report[] }): ReactElement {
     const syncNow = useSyncNow();
     const [isRefreshing, setIsRefreshing] = useState(false);
     const newestFirst = orderBy(reports, ({ publishedAt }) => Date.parse(publishedAt), 'desc');
+    const reportsByHorseId = groupBy(newestFirst, 'horseId');
 
     function refreshReports(): void {
         setIsRefreshing(true);
@@ -44,7 +45,9 @@ export function ReportList({ reports }: { reports: Report[] }): ReactElement {
 
     return (
         <FlashList
-            data={Object.values(groupBy(newestFirst, 'horseId'))}
+            // Recycled cells keep their mount order, which is the order that screen readers follow.
+            key={Object.keys(reportsByHorseId).join()}
+            data={Object.values(reportsByHorseId)}
             keyExtractor={([{ horseId }]) => horseId}
             renderItem={({ item }) => (
                 <HorseReportsCard reports={item} unreadIds={unreadIds} today={today} />
