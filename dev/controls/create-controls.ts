@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { parseRaceFile } from '../validate/race-file';
 import type { ClockDriver } from './clock-driver';
 import { createLogPlayer } from './log-player';
@@ -29,6 +31,7 @@ export function createDevControls(options: DevControlsOptions): DevControls {
             await runtime.account.signIn({ email, password });
             await runtime.stables.store.getState().current?.syncEngine.syncNow();
         },
+        openRoute: (href) => router.push(href),
         loadRace: (text, runnerIndex = 0) => {
             const raceRunner = parseRaceFile(text).at(runnerIndex);
             if (!raceRunner?.points.slice(1).some((point) => point.speedMs > 0)) {

@@ -1,3 +1,5 @@
+import type { Href } from 'expo-router';
+
 import type { Runtime } from '@/runtime/create-runtime';
 
 import type { FakeServices } from '../fakes';
@@ -19,6 +21,8 @@ export interface DevControls {
     setDate(isoTime: string): void;
     /** Resolves when the account's stable, if it has one, has finished its first sync. */
     signIn(email: string, password: string): Promise<void>;
+    /** Pushes a screen without a relaunch. */
+    openRoute(href: Href): void;
     /** Makes a runner of a race file the scenario of the next session. Throws if malformed. */
     loadRace(text: string, runnerIndex?: number): void;
     /** Starts playing an event log. Throws if it is malformed. */

@@ -26,6 +26,11 @@ export class Phone {
         );
     }
 
+    /** Pushes a screen without a relaunch. `params` fill the brackets of `pathname`. */
+    async openRoute(pathname: string, params: Record<string, string> = {}): Promise<void> {
+        await this.page.evaluate((href) => firstlotDev.openRoute(href), { pathname, params });
+    }
+
     async configure(settings: Partial<FakeSettings>): Promise<void> {
         await this.page.evaluate((values) => firstlotDev.configure(values), settings);
     }

@@ -112,6 +112,20 @@ const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+const DEFAULT_MAX_FONT_SCALE = 1.6;
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+    figureHero: 1,
+    figureLarge: 1.1,
+    figure: 1.15,
+    title: 1.2,
+    heading: 1.3,
+};
+
+/** The limit on the system text scale. Type that is already large grows least. */
+export function getMaxFontScale(variant: TextVariant): number {
+    return MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE;
+}
+
 const sharedTokens = {
     typography,
     radius: { chip: 8, tile: 16, field: 26, card: 32, full: 9999 },

@@ -13,12 +13,11 @@ import {
 } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
-import type { ColorName, Theme } from '@/theme/tokens';
+import { getMaxFontScale, type ColorName, type Theme } from '@/theme/tokens';
 
 import { IconButton } from '../buttons/icon-button';
 import { IsInSheetContext } from '../overlays/sheet';
 import { Icon } from '../primitives/icon';
-import { MAX_FONT_SCALE } from '../primitives/text';
 import { FieldFrame, type FieldFrameProps } from './field-frame';
 
 const MULTILINE_MIN_HEIGHT = 112;
@@ -82,7 +81,7 @@ function InputBox({
             <Input
                 cursorColor={theme.colors.text}
                 keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={getMaxFontScale('body')}
                 placeholderTextColor={theme.colors.textMuted}
                 style={getInputStyle(theme, props.multiline ?? false)}
                 onFocus={(event) => {

@@ -6,19 +6,9 @@ import {
 } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { ColorName, TextVariant } from '@/theme/tokens';
+import { getMaxFontScale, type ColorName, type TextVariant } from '@/theme/tokens';
 
 type TextAlign = 'auto' | 'left' | 'center' | 'right';
-
-/** Limits on the system text scale. Type that is already large grows least. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-    figureHero: 1,
-    figureLarge: 1.1,
-    figure: 1.15,
-    title: 1.2,
-    heading: 1.3,
-};
-export const MAX_FONT_SCALE = 1.6;
 
 /** React Native accepts the string form but types only the array, which Unistyles reads as breakpoints. */
 const TABULAR_NUMERALS = 'tabular-nums' as unknown as TextStyle['fontVariant'];
@@ -51,7 +41,7 @@ export function Text({
 }: TextProps): ReactElement {
     return (
         <NativeText
-            maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+            maxFontSizeMultiplier={getMaxFontScale(variant)}
             style={[styles.text(variant, color, align, isTabular), style]}
             {...props}
         />
