@@ -19,13 +19,19 @@ import { createFakeLifecycle } from '../fakes/outputs';
 import { createKitPeripherals } from '../fakes/peripherals';
 import { createSettingsStore, type SensorSlot } from '../fakes/settings';
 
-/** One run of the app, whose sensors and receiver deliver only what is sent to them. */
-export interface ReplayProcess {
-    services: Pick<Services, 'lifecycle'> & { clock: FakeClock };
-    sensorManager: SensorManager;
-    recorder: Recorder;
+/** A phone whose sensors and receiver deliver only what is sent to them. */
+export interface ReplayPhone {
+    services: Pick<Services, 'bluetooth' | 'lifecycle' | 'location' | 'random' | 'storage'> & {
+        clock: FakeClock;
+    };
     sendNotification(slot: SensorSlot, payload: Uint8Array): void;
     sendFixes(fixes: LocationFix[]): void;
+}
+
+/** One run of the recorder on a `ReplayPhone`. */
+export interface ReplayProcess extends ReplayPhone {
+    sensorManager: SensorManager;
+    recorder: Recorder;
 }
 
 function createLocationService(onFixes: LocationService['onFixes']): LocationService {
@@ -43,11 +49,10 @@ function createLocationService(onFixes: LocationService['onFixes']): LocationSer
     };
 }
 
-export function launchReplayProcess(
+export function createReplayPhone(
     storage: KeyValueStorage,
-    outbox: SessionOutbox,
     clockOptions: FakeClockOptions,
-): ReplayProcess {
+): ReplayPhone {
     const clock = new FakeClock(clockOptions);
     const settings = createSettingsStore();
     const fixBatches = createEmitter<LocationFix[]>();
@@ -79,13 +84,27 @@ export function launchReplayProcess(
         random: { createId: () => nanoid() },
         storage,
     };
-    const sensorManager = createSensorManager(services);
 
     return {
         services,
-        sensorManager,
-        recorder: createRecorder({ services, sensorManager, outbox, requiresGirthSensor: false }),
         sendNotification: (slot, payload) => notifications.emit({ slot, payload }),
         sendFixes: fixBatches.emit,
     };
+}
+
+export function launchReplayProcess(
+    storage: KeyValueStorage,
+    outbox: SessionOutbox,
+    clockOptions: FakeClockOptions,
+): ReplayProcess {
+    const phone = createReplayPhone(storage, clockOptions);
+    const { services } = phone;
+    const sensorManager = createSensorManager(services);
+    const recorder = createRecorder({
+        services,
+        sensorManager,
+        outbox,
+        requiresGirthSensor: false,
+    });
+    return { ...phone, sensorManager, recorder };
 }
