@@ -43,6 +43,7 @@ export { CardHeading, PageHeading, SectionHeading } from './layout/headings';
 export { Row, RowGroup, RowList } from './layout/row';
 export { FLOATING_ACTION_CLEARANCE } from './layout/screen-frame';
 export { EditorScreen, Screen, TabScreen } from './layout/screens';
+export { useRefreshControl } from './layout/use-refresh-control';
 export { TrackMap } from './map/track-map';
 export { ActionMenu, type MenuAction } from './overlays/action-menu';
 export { ConfirmationHost, requestConfirmation } from './overlays/confirmation';

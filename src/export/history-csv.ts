@@ -1,16 +1,14 @@
 import type { Session, Track } from '@/api/types';
 import { i18n, type UnitFormat } from '@/locale';
-import { BEST_DISTANCES_M, HEADLINE_DISTANCE_M } from '@/metrics/constants';
+import { BEST_DISTANCES_M, HEADLINE_DISTANCE_M, RECOVERY_KEYS } from '@/metrics/constants';
 import { REFERENCE_SPEED_MS } from '@/metrics/fitness';
-import { getSessionLoad } from '@/metrics/load';
+import { getSessionLoad, isLoadIncomplete } from '@/metrics/load';
 import { roundTo } from '@/metrics/rounding';
 import { findTimedDistance } from '@/metrics/timed-distances';
 import type { TimedDistance } from '@/metrics/types';
 import type { TextFile } from '@/services/sharing/types';
 
 import { createCsvFile, createCsvUnits, formatLocalTime, type Column } from './csv';
-
-const RECOVERY_KEYS = ['s30', 's60', 's120', 's240'] as const;
 
 interface HistoryExport {
     horseName: string;
@@ -114,11 +112,7 @@ function createFigureColumns(format: UnitFormat): Column<Session>[] {
         ],
         [t('column.symmetry'), ({ metrics }) => roundTo(metrics.symmetryIndex, 1)],
         [t('column.load'), (session) => roundTo(getSessionLoad(session), 1)],
-        [
-            t('column.isLoadIncomplete'),
-            ({ metrics, gapIntensity }) =>
-                formatBoolean(metrics.isLoadIncomplete && gapIntensity === null),
-        ],
+        [t('column.isLoadIncomplete'), (session) => formatBoolean(isLoadIncomplete(session))],
         [
             t('column.temperature', labels),
             ({ weather }) => convertTemperature(weather?.tempC ?? null),

@@ -15,6 +15,8 @@ export const BEST_DISTANCES_M: Record<UnitSystem, readonly number[]> = {
 };
 
 export const RECOVERY_DURATION_MS = 240_000;
+export const RECOVERY_TIMES_S = { s30: 30, s60: 60, s120: 120, s240: 240 } as const;
+export const RECOVERY_KEYS = ['s30', 's60', 's120', 's240'] as const;
 
 /** A fix with a larger accuracy radius is rejected. */
 export const MAX_ACCURACY_M = 30;

@@ -63,3 +63,14 @@ export function getSessionLoad({
     const gapLoad = (metrics.heartRateGapMs / MS_PER_MINUTE) * gapIntensity;
     return roundTo((metrics.load ?? 0) + gapLoad, 2);
 }
+
+/** True when a heart rate gap lowers the load, and no intensity was chosen to fill it. */
+export function isLoadIncomplete({
+    metrics,
+    gapIntensity,
+}: {
+    metrics: Pick<SessionMetrics, 'isLoadIncomplete'>;
+    gapIntensity: number | null;
+}): boolean {
+    return metrics.isLoadIncomplete && gapIntensity === null;
+}

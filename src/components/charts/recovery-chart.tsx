@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatCountdown, formatMeasurement, formatNumber, measureHeartRate } from '@/locale';
+import { RECOVERY_KEYS, RECOVERY_TIMES_S } from '@/metrics/constants';
 import type { RecoveryHeartRates } from '@/metrics/types';
 import type { ColorName } from '@/theme/tokens';
 
@@ -9,9 +10,6 @@ import { Metric, MetricGrid } from '../display/metric';
 import { filterDefined, type ChartPoint } from './chart-data';
 import { LineChart } from './line-chart';
 import type { Series } from './series-layer';
-
-const RECOVERY_TIMES_S = { s30: 30, s60: 60, s120: 120, s240: 240 } as const;
-const RECOVERY_KEYS = ['s30', 's60', 's120', 's240'] as const;
 
 interface RecoveryCurve {
     heartRates: RecoveryHeartRates;

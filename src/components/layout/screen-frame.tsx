@@ -1,7 +1,9 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useRefreshControl } from './use-refresh-control';
 
 /** Room below scrolling content for a floating action button. */
 export const FLOATING_ACTION_CLEARANCE = 88;
@@ -62,15 +64,9 @@ export function ScreenFrame({
     onRefresh,
     children,
 }: ScreenFrameProps): ReactElement {
-    const { theme } = useUnistyles();
     const [footerHeight, setFooterHeight] = useState(0);
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const refreshControl = useRefreshControl(onRefresh);
     const bodyInset = footer ? 0 : bottomInset;
-
-    function refreshContent(): void {
-        setIsRefreshing(true);
-        void onRefresh?.().finally(() => setIsRefreshing(false));
-    }
 
     return (
         <View style={styles.screen}>
@@ -82,15 +78,7 @@ export function ScreenFrame({
                         contentContainerStyle={SCROLL_CONTENT_STYLE}
                         keyboardShouldPersistTaps="handled"
                         showsVerticalScrollIndicator={false}
-                        refreshControl={
-                            onRefresh && (
-                                <RefreshControl
-                                    refreshing={isRefreshing}
-                                    onRefresh={refreshContent}
-                                    tintColor={theme.colors.textMuted}
-                                />
-                            )
-                        }
+                        refreshControl={refreshControl}
                     >
                         <View
                             style={styles.content(

@@ -100,8 +100,8 @@ export const history = {
             v200: 'The speed at 200 bpm, from work at several steady speeds. Higher is fitter.',
             strideLength: 'Stride length at {{speed}}, from gallops with fetlock sensors.',
             symmetry:
-                'The difference between left and right, from fetlock sensors. Lower is more even.',
-            load: 'The total of each 7 days, with work logged without sensors.',
+                'The difference between left and right, from fetlock sensors. Lower is more even; over 10% is shaded.',
+            load: 'The total of each 7 days, recorded and logged.',
             fastWork: 'The distance at {{fastSpeed}} or more in each 7 days of recorded work.',
             hrv: 'From morning readings. Higher usually means better rested.',
         },

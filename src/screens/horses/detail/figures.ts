@@ -1,7 +1,7 @@
 /** What each figure of a session means, and when it cannot be taken at face value. */
 
 import type { Session } from '@/api/types';
-import { getSessionLoad } from '@/metrics/load';
+import { getSessionLoad, isLoadIncomplete } from '@/metrics/load';
 import type { TrendMetric } from '@/metrics/trends';
 import type { TimedDistance } from '@/metrics/types';
 
@@ -55,11 +55,6 @@ export function getTimeFigure(
     const value = isAdjusted ? time.adjustedS : time.rawS;
     if (time.isEstimated) return { value, caveat: 'estimated' };
     return { value, caveat: isAdjusted && weatherStatus !== 'adjusted' ? 'unadjusted' : null };
-}
-
-/** True when a heart rate gap lowers the load, and no intensity was chosen to fill it. */
-export function isLoadIncomplete({ metrics, gapIntensity }: Session): boolean {
-    return metrics.isLoadIncomplete && gapIntensity === null;
 }
 
 export function getLoadFigure(session: Session): Figure | null {

@@ -2,12 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import type { Horse } from '@/api/types';
-import { Screen, SegmentedControl, VStack } from '@/components';
+import { Screen, SegmentedControl, useRefreshControl, VStack } from '@/components';
 import { useHorseSessions } from '@/hooks/use-history';
 import { useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
@@ -69,7 +68,7 @@ function HorseDetail({ horse }: { horse: Horse }): ReactElement {
     const access = useHistoryAccess(horse);
     const syncNow = useSyncNow();
     const [tab, setTab] = useState<Tab>('history');
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const refreshControl = useRefreshControl(syncNow);
 
     const isComplete = access === 'complete';
     const weeks = useMemo(() => groupByWeek(sessions), [sessions]);
@@ -78,11 +77,6 @@ function HorseDetail({ horse }: { horse: Horse }): ReactElement {
         [sessions, isComplete],
     );
     const listedWeeks = tab === 'history' ? weeks : [];
-
-    function refreshHistory(): void {
-        setIsRefreshing(true);
-        void syncNow().finally(() => setIsRefreshing(false));
-    }
 
     const header = (
         <VStack gap={3}>
@@ -123,13 +117,7 @@ function HorseDetail({ horse }: { horse: Horse }): ReactElement {
                 }}
                 maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
                 showsVerticalScrollIndicator={false}
-                refreshControl={
-                    <RefreshControl
-                        refreshing={isRefreshing}
-                        onRefresh={refreshHistory}
-                        tintColor={theme.colors.textMuted}
-                    />
-                }
+                refreshControl={refreshControl}
             />
         </Screen>
     );

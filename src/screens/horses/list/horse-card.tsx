@@ -9,14 +9,13 @@ import { Avatar, Card, HStack, PendingCloud, ScoreRing, Text, VStack } from '@/c
 import { usePendingState } from '@/hooks/use-sync';
 import { describeHorse, formatShortDate, i18n, joinFacts } from '@/locale';
 import { BASELINE_DAY_COUNT } from '@/metrics/acwr';
-import { getDayNumber } from '@/metrics/dates';
+import { DAYS_PER_WEEK, getDayNumber } from '@/metrics/dates';
 import type { HorseStatus } from '@/metrics/horse-status';
 
 import { HorseBadges } from '../horse-badges';
 
 import type { HorseEntry } from './horse-entries';
 
-const DAYS_PER_WEEK = 7;
 const AVATAR_SIZE = 42;
 const RING_SIZE = 52;
 

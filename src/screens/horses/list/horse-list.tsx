@@ -2,11 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import type { Horse } from '@/api/types';
-import { Chips, EmptyState, FLOATING_ACTION_CLEARANCE, VStack } from '@/components';
+import {
+    Chips,
+    EmptyState,
+    FLOATING_ACTION_CLEARANCE,
+    useRefreshControl,
+    VStack,
+} from '@/components';
 import { useRecentHistories } from '@/hooks/use-history';
 import { useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
@@ -46,7 +51,7 @@ export function HorseList({ horses, query }: HorseListProps): ReactElement {
     const today = useToday();
     const syncNow = useSyncNow();
     const [filter, setFilter] = useState<HorseFilter>('all');
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const refreshControl = useRefreshControl(syncNow);
 
     const entries = useMemo(
         () => buildHorseEntries(horses, histories, today),
@@ -58,11 +63,6 @@ export function HorseList({ horses, query }: HorseListProps): ReactElement {
         const isOffered = count > 0 || value === filter || PERMANENT_FILTERS.includes(value);
         return isOffered ? [{ value, label: t(`list.filter.${value}`, { count }) }] : [];
     });
-
-    function refreshHorses(): void {
-        setIsRefreshing(true);
-        void syncNow().finally(() => setIsRefreshing(false));
-    }
 
     const header = (
         <VStack gap={2} style={styles.header}>
@@ -111,13 +111,7 @@ export function HorseList({ horses, query }: HorseListProps): ReactElement {
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             showsVerticalScrollIndicator={false}
-            refreshControl={
-                <RefreshControl
-                    refreshing={isRefreshing}
-                    onRefresh={refreshHorses}
-                    tintColor={theme.colors.textMuted}
-                />
-            }
+            refreshControl={refreshControl}
         />
     );
 }

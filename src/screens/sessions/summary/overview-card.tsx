@@ -14,7 +14,7 @@ import {
     measureTime,
 } from '@/locale';
 import { HEADLINE_DISTANCE_M } from '@/metrics/constants';
-import { getSessionLoad } from '@/metrics/load';
+import { getSessionLoad, isLoadIncomplete } from '@/metrics/load';
 import { findTimedDistance } from '@/metrics/timed-distances';
 
 import type { SessionTrace } from '../use-session-trace';
@@ -27,9 +27,8 @@ function useFigures(session: Session): Figure[] {
     const { t } = useTranslation(['summary', 'common']);
     const format = useFormat();
     const { metrics, gapIntensity } = session;
-    const isLoadIncomplete = metrics.isLoadIncomplete && gapIntensity === null;
     const load = {
-        label: t(isLoadIncomplete ? 'overview.incompleteLoad' : 'overview.load'),
+        label: t(isLoadIncomplete(session) ? 'overview.incompleteLoad' : 'overview.load'),
         value: formatNumber(getSessionLoad(session)),
     };
     if (session.entryMethod === 'manual') {

@@ -1,53 +1,80 @@
 import { router } from 'expo-router';
+import chunk from 'lodash/chunk';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 
 import type { Horse, Session } from '@/api/types';
 import {
     Card,
     CardHeading,
-    Divider,
+    HStack,
+    Icon,
+    Metric,
     RecoveryChart,
     Row,
-    RowGroup,
     ScoreRing,
+    Text,
     VStack,
 } from '@/components';
 import { useFormat } from '@/hooks/use-format';
 import { useHorseSessions } from '@/hooks/use-history';
 import { useTrack } from '@/hooks/use-records';
 import { useToday } from '@/hooks/use-today';
-import { describeWork, formatDay, formatNumber, formatTime, joinFacts } from '@/locale';
+import {
+    describeWork,
+    formatDay,
+    formatMeasurement,
+    formatNumber,
+    joinFacts,
+    measureTime,
+} from '@/locale';
 import { getBestRecovery, getBests, type DistanceBest } from '@/metrics/bests';
 
-import { RowFigure } from '../figure-parts';
 import { NoWorkState } from '../horse-states';
 
-function BestTimeRow({ distanceM, best }: DistanceBest<Session>): ReactElement {
+const COLUMN_COUNT = 2;
+
+const styles = StyleSheet.create((theme) => ({
+    timeCard: { flex: 1, paddingHorizontal: theme.space(4.5) },
+    hint: { paddingHorizontal: theme.space(1) },
+}));
+
+function BestTimeCard({ distanceM, best }: DistanceBest<Session>): ReactElement {
     const { t } = useTranslation('history');
     const format = useFormat();
     const today = useToday();
     const track = useTrack(best?.session.trackId);
-    const title = format.formatDistance(distanceM);
-    if (best === null) {
-        return <Row icon={Trophy} iconColor="textMuted" title={title} value={t('bests.notSet')} />;
-    }
-    const { session, time } = best;
+    const distance = format.formatDistance(distanceM);
+    const time = measureTime(best?.time.rawS ?? null);
+    const speed = best ? format.formatSpeed(distanceM / best.time.rawS) : t('bests.notSet');
+    const day = best && formatDay(best.session.localDate, today);
     return (
-        <Row
-            icon={Trophy}
-            iconColor="chartPrimary"
-            title={title}
-            subtitle={joinFacts(formatDay(session.localDate, today), track?.name)}
-            right={
-                <RowFigure
-                    value={formatTime(time.rawS)}
-                    label={format.formatSpeed(distanceM / time.rawS)}
-                />
-            }
-            onPress={() => router.push(`/sessions/${session.id}`)}
-        />
+        <Card
+            gap={2}
+            style={styles.timeCard}
+            aria-label={`${distance}: ${joinFacts(best && formatMeasurement(time), speed, day, track?.name)}`}
+            onPress={best ? () => router.push(`/sessions/${best.session.id}`) : undefined}
+        >
+            <HStack gap={1.5}>
+                <Icon icon={Trophy} size={16} color={best ? 'chartPrimary' : 'textMuted'} />
+                <VStack isFlexible>
+                    <Text variant="label">{distance}</Text>
+                </VStack>
+                {best && <Icon icon={ChevronRight} size={18} />}
+            </HStack>
+            <Metric label={speed} {...time} />
+            {best && (
+                <VStack>
+                    <Text variant="detail">{day}</Text>
+                    <Text variant="caption" color="textMuted">
+                        {track?.name}
+                    </Text>
+                </VStack>
+            )}
+        </Card>
     );
 }
 
@@ -58,7 +85,7 @@ function BestRecoveryCard({ session }: { session: Session }): ReactElement {
     const track = useTrack(session.trackId);
     const { peakHr, recoveryHr, recoveryScore, recoveryOrigin } = session.metrics;
     return (
-        <Card>
+        <Card gap={1}>
             <CardHeading
                 title={t('bests.recovery')}
                 subtitle={t('bests.recoveryDetail', {
@@ -74,14 +101,12 @@ function BestRecoveryCard({ session }: { session: Session }): ReactElement {
                     recoveryOrigin === 'hardWorkEnd' ? t('summary:recovery.workEnd') : undefined
                 }
             />
-            <VStack>
-                <Divider />
-                <Row
-                    title={describeWork(session, format)}
-                    subtitle={joinFacts(formatDay(session.localDate, today), track?.name)}
-                    onPress={() => router.push(`/sessions/${session.id}`)}
-                />
-            </VStack>
+
+            <Row
+                title={describeWork(session, format)}
+                subtitle={joinFacts(formatDay(session.localDate, today), track?.name)}
+                onPress={() => router.push(`/sessions/${session.id}`)}
+            />
         </Card>
     );
 }
@@ -104,12 +129,17 @@ export function BestsTab({ horse }: { horse: Horse }): ReactElement {
         );
     }
     return (
-        <VStack gap={3}>
-            <RowGroup hint={t('bests.timesHint')}>
-                {bests.map((best) => (
-                    <BestTimeRow key={best.distanceM} {...best} />
-                ))}
-            </RowGroup>
+        <VStack gap={2}>
+            {chunk(bests, COLUMN_COUNT).map((rowBests) => (
+                <HStack key={rowBests[0].distanceM} gap={2} align="stretch">
+                    {rowBests.map((best) => (
+                        <BestTimeCard key={best.distanceM} {...best} />
+                    ))}
+                </HStack>
+            ))}
+            <Text variant="caption" color="textMuted" style={styles.hint}>
+                {t('bests.timesHint')}
+            </Text>
             {recoverySession ? (
                 <BestRecoveryCard session={recoverySession} />
             ) : (

@@ -2,7 +2,7 @@ import round from 'lodash/round';
 
 import type { Session } from '@/api/types';
 import { i18n, type UnitFormat } from '@/locale';
-import { HEADLINE_DISTANCE_M } from '@/metrics/constants';
+import { HEADLINE_DISTANCE_M, RECOVERY_KEYS } from '@/metrics/constants';
 import { isFastGallop } from '@/metrics/gallops';
 import { getComparableRecoveryScore } from '@/metrics/recovery';
 import { findTimedDistance } from '@/metrics/timed-distances';
@@ -20,7 +20,6 @@ import {
 } from '../figures';
 
 const CLOSING_SECTIONAL_COUNTS = [5, 4, 3, 2, 1];
-const RECOVERY_KEYS = ['s30', 's60', 's120', 's240'] as const;
 
 export type Pair<Item> = [Item, Item];
 

@@ -5,7 +5,7 @@ import type { Session } from '@/api/types';
 import { Card, CardHeading, ChartLegend, LineChart, type ChartPoint } from '@/components';
 import { useFormat } from '@/hooks/use-format';
 import { formatCountdown, formatElapsed } from '@/locale';
-import { RECOVERY_DURATION_MS } from '@/metrics/constants';
+import { RECOVERY_DURATION_MS, RECOVERY_KEYS, RECOVERY_TIMES_S } from '@/metrics/constants';
 
 import type { SessionTrace } from '../../../sessions/use-session-trace';
 import { createFigureFormat } from '../figure-format';
@@ -126,10 +126,7 @@ export function RecoveryOverlay({
     const { t } = useTranslation('history');
     const curves = mapPair(sessions, ({ metrics: { peakHr, recoveryHr } }) => [
         { x: 0, y: peakHr },
-        { x: 30_000, y: recoveryHr.s30 },
-        { x: 60_000, y: recoveryHr.s60 },
-        { x: 120_000, y: recoveryHr.s120 },
-        { x: RECOVERY_DURATION_MS, y: recoveryHr.s240 },
+        ...RECOVERY_KEYS.map((key) => ({ x: RECOVERY_TIMES_S[key] * 1000, y: recoveryHr[key] })),
     ]);
     if (!hasValues(curves)) return null;
     return (

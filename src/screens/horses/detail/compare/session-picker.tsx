@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,17 +36,17 @@ export function SessionPicker(props: SessionPickerProps): ReactElement {
     // Formatting a long history is slow, so the options are built on the first press.
     const [hasOpened, setHasOpened] = useState(false);
 
-    const describeConditions = ({ trackId, trackCondition }: Session): string =>
-        joinFacts(
+    const listConditions = ({ trackId, trackCondition }: Session): string[] =>
+        compact([
             tracks.find(({ id }) => id === trackId)?.name,
             trackCondition && t(`going.${trackCondition}`),
-        );
+        ]);
     const describeSession = (item: Session): string =>
         joinFacts(formatSessionStart(item, today), describeWork(item, format));
     const options = (hasOpened ? [...sessions].reverse() : []).map((item) => ({
         value: item.id,
         label: describeSession(item),
-        description: describeConditions(item),
+        description: joinFacts(...listConditions(item)),
     }));
 
     function openSheet(): void {
@@ -69,7 +70,7 @@ export function SessionPicker(props: SessionPickerProps): ReactElement {
                 </HStack>
                 <Text variant="label">{describeWork(session, format)}</Text>
                 <Text variant="caption" color="textMuted">
-                    {describeConditions(session)}
+                    {listConditions(session).join('\n')}
                 </Text>
             </Card>
             <SelectSheet

@@ -17,14 +17,14 @@ import {
     joinFacts,
 } from '@/locale';
 import { HEADLINE_DISTANCE_M } from '@/metrics/constants';
-import { addDays } from '@/metrics/dates';
+import { addDays, DAYS_PER_WEEK } from '@/metrics/dates';
 import { isFastGallop } from '@/metrics/gallops';
 import { findTimedDistance } from '@/metrics/timed-distances';
 
 import { getMetricLabel } from '../figure-format';
 import { RowFigure } from '../figure-parts';
 import { getLoadFigure, getTimeFigure } from '../figures';
-import { DAYS_PER_WEEK, getWeekStartDate, sumLoads, type Week } from './weeks';
+import { getWeekStartDate, sumLoads, type Week } from './weeks';
 
 function getWeekTitle({ startDate }: Week, today: string): string {
     const currentStartDate = getWeekStartDate(today);

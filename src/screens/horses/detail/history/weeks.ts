@@ -1,13 +1,12 @@
 import sumBy from 'lodash/sumBy';
 
 import type { Session } from '@/api/types';
-import { addDays, getDayNumber } from '@/metrics/dates';
-import { getSessionLoad } from '@/metrics/load';
+import { addDays, DAYS_PER_WEEK, getDayNumber } from '@/metrics/dates';
+import { getSessionLoad, isLoadIncomplete } from '@/metrics/load';
 import { CONSECUTIVE_SESSION_COUNT, getSymmetryFlag } from '@/metrics/strides/symmetry-flag';
 
-import { isLoadIncomplete, type Figure } from '../figures';
+import type { Figure } from '../figures';
 
-export const DAYS_PER_WEEK = 7;
 /** Day number 0, 1970-01-01, is a Thursday. */
 const EPOCH_DAYS_AFTER_MONDAY = 3;
 

@@ -3,7 +3,7 @@ import times from 'lodash/times';
 
 import type { Session, Track } from '@/api/types';
 import { HEADLINE_DISTANCE_M } from '@/metrics/constants';
-import { addDays, getDayNumber } from '@/metrics/dates';
+import { addDays, DAYS_PER_WEEK, getDayNumber } from '@/metrics/dates';
 import { isFastGallop } from '@/metrics/gallops';
 import { assessTrend } from '@/metrics/report/assess-trend';
 import { findTimedDistance } from '@/metrics/timed-distances';
@@ -24,7 +24,7 @@ import {
     type Figure,
     type Judgement,
 } from '../figures';
-import { DAYS_PER_WEEK, sumLoads } from '../history/weeks';
+import { sumLoads } from '../history/weeks';
 
 /** What one entry of each metric's trend is. */
 export const TREND_SOURCES = {

@@ -15,13 +15,13 @@ import {
 } from '@/components';
 import { useFormat } from '@/hooks/use-format';
 import { formatDateRange, formatDay, formatFullDate, formatShortDate, joinFacts } from '@/locale';
-import { addDays, getDayNumber } from '@/metrics/dates';
+import { addDays, DAYS_PER_WEEK, getDayNumber } from '@/metrics/dates';
+import { CONSECUTIVE_SESSION_THRESHOLD_PERCENT } from '@/metrics/strides/symmetry-flag';
 import type { TrendPoint } from '@/metrics/trends';
 
 import { createFigureFormat, getMetricLabel, type FigureFormat } from '../figure-format';
 import { CaveatNotes } from '../figure-parts';
 import { FIGURE_MEANINGS } from '../figures';
-import { DAYS_PER_WEEK } from '../history/weeks';
 import { getStartDate, TREND_SOURCES, type Trend, type TrendQuery } from './build-trend';
 
 const CHART_HEIGHT = 208;
@@ -32,6 +32,11 @@ const MIN_AXIS_SPAN_FACTOR = 6;
 const AXIS_PADDING_FACTOR = 1.24;
 /** From this many days on, an axis date needs its year. */
 const LONG_PERIOD_DAY_COUNT = 365;
+const UNEVEN_BAND = {
+    from: CONSECUTIVE_SESSION_THRESHOLD_PERCENT,
+    to: Infinity,
+    color: 'warning',
+} as const;
 const VERDICT_TONES = { better: 'success', worse: 'danger', neutral: 'neutral' } as const;
 
 /** The date of a session or reading, or the dates of a weekly total. */
@@ -108,15 +113,18 @@ function TrendChart({ trend, query, figureFormat }: TrendProps): ReactElement {
         last: formatValue(last.value),
         range: formatDateRange(first.date, last.date, today),
     });
+    // The axis of a total starts at 0.
+    const isTotal = TREND_SOURCES[metric] === 'weeks';
     const isJudged = verdict === 'better' || verdict === 'worse';
     return (
         <LineChart
             label={joinFacts(description, isJudged && t(`trends.judgement.${verdict}`))}
             height={CHART_HEIGHT}
             series={series}
+            bands={metric === 'symmetry' ? [UNEVEN_BAND] : undefined}
             xDomain={[0, lastX]}
             yDomain={getYDomain(
-                [...points, ...linePoints].map(({ y }) => y),
+                [...[...points, ...linePoints].map(({ y }) => y), ...(isTotal ? [0] : [])],
                 FIGURE_MEANINGS[metric].minChange * MIN_AXIS_SPAN_FACTOR * factor,
             )}
             xTicks={[...dateTicks, { value: lastX, label: t('common:dates.today') }]}
