@@ -1,5 +1,4 @@
 import type { BoardSession } from '@/live/board';
-import { formatTime } from '@/locale';
 import type { Sectional, UnitSystem } from '@/metrics/types';
 
 /** The closing time that trainers ask for first: the last 600 m, or the last 3 furlongs. */
@@ -7,10 +6,4 @@ export const MAIN_CLOSING_SECTIONAL_COUNT = 3;
 
 export function getSectionals({ progress }: BoardSession, units: UnitSystem): Sectional[] {
     return units === 'metric' ? progress.sectionals : progress.furlongSectionals;
-}
-
-export function formatMeasuredTime(
-    time: Pick<Sectional, 'rawS' | 'isEstimated'> | null | undefined,
-): string {
-    return `${time?.isEstimated ? '~' : ''}${formatTime(time?.rawS ?? null)}`;
 }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Card, CardHeading, Metric, MetricGrid, Text } from '@/components';
 import { useFormat } from '@/hooks/use-format';
 import type { LiveReadings } from '@/live/messages';
+import { formatMeasuredTime } from '@/locale';
 import { findTimedDistance } from '@/metrics/timed-distances';
 
-import { formatMeasuredTime, MAIN_CLOSING_SECTIONAL_COUNT } from '../figures';
+import { MAIN_CLOSING_SECTIONAL_COUNT } from '../figures';
 
 /** Closing distances, in sectionals. Of the longer ones, only the longest so far is shown. */
 const SECTIONAL_COUNTS = [MAIN_CLOSING_SECTIONAL_COUNT, 2, 1];

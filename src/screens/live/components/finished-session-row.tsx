@@ -8,11 +8,11 @@ import { useFormat } from '@/hooks/use-format';
 import { useRecentHistory } from '@/hooks/use-history';
 import { useHorse } from '@/hooks/use-records';
 import { usePendingState } from '@/hooks/use-sync';
-import { describeWork, joinFacts } from '@/locale';
+import { describeWork, formatMeasuredTime, joinFacts } from '@/locale';
 import { getSymmetryFlag } from '@/metrics/strides';
 import { findTimedDistance } from '@/metrics/timed-distances';
 
-import { formatMeasuredTime, MAIN_CLOSING_SECTIONAL_COUNT } from '../figures';
+import { MAIN_CLOSING_SECTIONAL_COUNT } from '../figures';
 
 function useIsUneven({ id, horseId, metrics }: Session): boolean {
     const { workload } = useRecentHistory(horseId);

@@ -11,10 +11,17 @@ import { useFormat } from '@/hooks/use-format';
 import { useLiveSession } from '@/hooks/use-live-board';
 import { useTrack } from '@/hooks/use-records';
 import type { BoardSession } from '@/live/board';
-import { formatCountdown, formatDuration, formatElapsed, formatNumber, joinFacts } from '@/locale';
+import {
+    formatCountdown,
+    formatDuration,
+    formatElapsed,
+    formatMeasuredTime,
+    formatNumber,
+    joinFacts,
+} from '@/locale';
 
 import { formatPosition } from '../../sensors/sensor-text';
-import { formatMeasuredTime, getSectionals } from '../figures';
+import { getSectionals } from '../figures';
 
 const styles = StyleSheet.create({
     name: { flexShrink: 1 },

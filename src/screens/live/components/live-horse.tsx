@@ -77,9 +77,6 @@ function MapAndTimes({ session }: SessionProps): ReactElement {
     const format = useFormat();
     const track = useTrack(session.trackId);
     const sectionals = getSectionals(session, format.units);
-    // The map numbers its marks from 1, which is wrong once the earliest sectionals are left out.
-    const hasAllSectionals =
-        sectionals.length > 0 && sectionals[0].distanceM <= format.sectionalLengthM;
 
     return (
         <>
@@ -87,7 +84,7 @@ function MapAndTimes({ session }: SessionProps): ReactElement {
                 <MapCard
                     track={track}
                     trace={session.progress.trace}
-                    sectionals={hasAllSectionals ? sectionals : undefined}
+                    sectionals={sectionals}
                     distanceM={session.readings.distanceM}
                 />
             </View>

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, CardHeading, Metric, MetricGrid, Text } from '@/components';
 import { useFormat } from '@/hooks/use-format';
+import { formatMeasuredTime } from '@/locale';
 import type { Sectional } from '@/metrics/types';
-
-import { formatMeasuredTime } from '../figures';
 
 export function SplitsCard({ sectionals }: { sectionals: Sectional[] }): ReactElement {
     const { t } = useTranslation('live');
