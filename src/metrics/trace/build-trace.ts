@@ -1,4 +1,8 @@
-import { sliceByTime, sortByTime } from '../time-series';
+import compact from 'lodash/compact';
+
+import { MAX_FIX_INTERVAL_MS } from '../constants';
+import { interpolateCoordinate } from '../geo';
+import { findLowerBound, sliceByTime, sortByTime } from '../time-series';
 import type { LocationSample, TimeRange } from '../types';
 
 import { createFixFilter } from './fix-filter';
@@ -36,12 +40,39 @@ export function createTraceBuilder(
     };
 }
 
+/** The fix at `timeMs`, if that falls between two successive fixes of the sorted `locations`. */
+function interpolateFix(
+    locations: readonly LocationSample[],
+    timeMs: number,
+): LocationSample | null {
+    const index = findLowerBound(locations, 'timeMs', timeMs);
+    if (index === 0 || index === locations.length) {
+        return null;
+    }
+    const from = locations[index - 1];
+    const to = locations[index];
+    const intervalMs = to.timeMs - from.timeMs;
+    if (to.timeMs === timeMs || intervalMs > MAX_FIX_INTERVAL_MS) {
+        return null;
+    }
+    const ratio = (timeMs - from.timeMs) / intervalMs;
+    return {
+        ...interpolateCoordinate(from, to, ratio),
+        timeMs,
+        speedMs: (ratio < 0.5 ? from : to).speedMs,
+        accuracyM: Math.max(from.accuracyM, to.accuracyM),
+    };
+}
+
 /** The trace of the `locations` within `range`. `locations` may be in any order. */
 export function buildTrace(locations: readonly LocationSample[], range: TimeRange): Trace {
     const builder = createTraceBuilder(range.startTimeMs);
-    sliceByTime(sortByTime(locations), range.startTimeMs, range.endTimeMs).forEach((location) =>
-        builder.addLocation(location),
-    );
+    const sortedLocations = sortByTime(locations);
+    compact([
+        interpolateFix(sortedLocations, range.startTimeMs),
+        ...sliceByTime(sortedLocations, range.startTimeMs, range.endTimeMs),
+        interpolateFix(sortedLocations, range.endTimeMs),
+    ]).forEach((location) => builder.addLocation(location));
     builder.flush();
     return builder.trace;
 }

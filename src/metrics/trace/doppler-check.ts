@@ -1,4 +1,5 @@
-import { median } from 'simple-statistics';
+import sumBy from 'lodash/sumBy';
+import { max, median, min } from 'simple-statistics';
 
 import { getDistanceM } from '../geo';
 
@@ -8,9 +9,12 @@ import type { AcceptedFix } from './fix-filter';
 const MIN_TOLERANCE_MS = 2.5;
 const TOLERANCE_MS_PER_ACCURACY_M = 0.5;
 const RESIDUAL_WINDOW_SIZE = 9;
-/** With fewer residuals than this, their median is noisy and the tolerance is widened. */
+/** The median of fewer residuals is noisy, so each of them must exceed the tolerance instead. */
 const MIN_RESIDUAL_COUNT = 5;
-const SHORT_WINDOW_TOLERANCE_FACTOR = 3;
+/** Positions that stay within this share of the recent Doppler distance show a standing horse. */
+const MAX_STANDING_EXTENT_RATIO = 0.4;
+const MIN_STANDING_DOPPLER_M = 6;
+const STANDING_WINDOW_SIZE = 12;
 /** A horse's speed changes no faster, so a larger Doppler change is a glitch. */
 const MAX_ACCELERATION_MS2 = 5;
 /**
@@ -24,7 +28,7 @@ const MIN_BLEND_SPEED_MS = 5;
 const BLEND_STEP_COUNT = 3;
 const MAX_BLEND_RESIDUAL_MS = 2;
 
-interface Step {
+interface DopplerStep {
     from: AcceptedFix;
     to: AcceptedFix;
     dopplerM: number;
@@ -33,12 +37,36 @@ interface Step {
 /** Returns the Doppler distance of one step, or `null` when positions must supply it. */
 export type DopplerCheck = (from: AcceptedFix, to: AcceptedFix, chordM: number) => number | null;
 
+/** Whether the Doppler speed of `fix` agrees with the speed that its position implies. */
+export function isSpeedVerified({ speedMs }: AcceptedFix, positionSpeedMs: number): boolean {
+    return speedMs !== null && Math.abs(speedMs - positionSpeedMs) <= MIN_TOLERANCE_MS;
+}
+
+function isPersistent(residualsMs: number[], toleranceMs: number): boolean {
+    if (residualsMs.length >= MIN_RESIDUAL_COUNT) {
+        return Math.abs(median(residualsMs)) > toleranceMs;
+    }
+    const isOneSided = min(residualsMs) > toleranceMs || max(residualsMs) < -toleranceMs;
+    return residualsMs.length > 1 && isOneSided;
+}
+
+/** A receiver that derives its speed from position jitter reports movement while standing. */
+function isStanding(steps: readonly DopplerStep[]): boolean {
+    const { to } = steps[steps.length - 1];
+    const dopplerM = sumBy(steps, (step) => step.dopplerM);
+    const maxExtentM = MAX_STANDING_EXTENT_RATIO * dopplerM;
+    return (
+        dopplerM >= MIN_STANDING_DOPPLER_M &&
+        steps.every(({ from }) => getDistanceM(from, to) <= maxExtentM)
+    );
+}
+
 /** The speed that positions add to the Doppler speed, from a run of successive steps. */
-function getSpeedCorrectionMs(steps: readonly Step[]): number {
+function getSpeedCorrectionMs(steps: readonly DopplerStep[]): number {
     const { from } = steps[0];
     const { to } = steps[steps.length - 1];
     const durationS = (to.timeMs - from.timeMs) / 1000;
-    const dopplerM = steps.reduce((total, step) => total + step.dopplerM, 0);
+    const dopplerM = sumBy(steps, (step) => step.dopplerM);
     if (
         steps.length < BLEND_STEP_COUNT ||
         dopplerM < MIN_BLEND_SPEED_MS * durationS ||
@@ -53,18 +81,16 @@ function getSpeedCorrectionMs(steps: readonly Step[]): number {
 /** Compares the Doppler speed of successive steps with the speed that their positions imply. */
 export function createDopplerCheck(): DopplerCheck {
     const residualsMs: number[] = [];
-    let steps: Step[] = [];
+    const recentSteps: DopplerStep[] = [];
+    let trustedSteps: DopplerStep[] = [];
     let wasContradicted = false;
 
     function isContradicted(residualMs: number, accuracyM: number): boolean {
-        const isWindowShort = residualsMs.length < MIN_RESIDUAL_COUNT;
-        const toleranceMs =
-            Math.max(MIN_TOLERANCE_MS, TOLERANCE_MS_PER_ACCURACY_M * accuracyM) *
-            (isWindowShort && !wasContradicted ? SHORT_WINDOW_TOLERANCE_FACTOR : 1);
+        const toleranceMs = Math.max(MIN_TOLERANCE_MS, TOLERANCE_MS_PER_ACCURACY_M * accuracyM);
         // One large residual is a position error; only a persistent one discredits the Doppler speed.
         return (
             Math.abs(residualMs) > toleranceMs &&
-            (wasContradicted || Math.abs(median(residualsMs)) > toleranceMs)
+            (wasContradicted || isPersistent(residualsMs, toleranceMs))
         );
     }
 
@@ -82,11 +108,18 @@ export function createDopplerCheck(): DopplerCheck {
         const maxChangeMs = MAX_ACCELERATION_MS2 * Math.max(1, intervalS);
         const isGlitch = Math.abs(to.speedMs - from.speedMs) > maxChangeMs;
         wasContradicted = isGlitch || isContradicted(residualMs, to.accuracyM);
-        if (wasContradicted) {
+        const step = { from, to, dopplerM: dopplerSpeedMs * intervalS };
+        recentSteps.push(step);
+        if (recentSteps.length > STANDING_WINDOW_SIZE) {
+            recentSteps.shift();
+        }
+        if (wasContradicted || isStanding(recentSteps)) {
             return null;
         }
-        const step = { from, to, dopplerM: dopplerSpeedMs * intervalS };
-        steps = steps.at(-1)?.to === from ? [...steps.slice(1 - BLEND_STEP_COUNT), step] : [step];
-        return step.dopplerM + getSpeedCorrectionMs(steps) * intervalS;
+        trustedSteps =
+            trustedSteps.at(-1)?.to === from
+                ? [...trustedSteps.slice(1 - BLEND_STEP_COUNT), step]
+                : [step];
+        return step.dopplerM + getSpeedCorrectionMs(trustedSteps) * intervalS;
     };
 }

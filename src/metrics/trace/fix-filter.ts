@@ -12,6 +12,9 @@ const NULL_ISLAND_RADIUS_DEG = 0.01;
 const CONFIRMATION_FIX_COUNT = 3;
 /** Mutually consistent fixes needed to overrule the last accepted position. */
 const JUMP_CONFIRMATION_FIX_COUNT = 6;
+/** A position that freezes after a step this long may be stale, for up to the timeout. */
+const MIN_STEP_BEFORE_FREEZE_M = 5;
+const FREEZE_TIMEOUT_MS = 60_000;
 
 export interface AcceptedFix extends LocationSample {
     /** The position is unreachable from the previous fix, so their separation is not travel. */
@@ -36,10 +39,13 @@ function getDopplerSpeedMs({ speedMs }: LocationSample): number | null {
     return isKnown ? speedMs : null;
 }
 
+function isSamePosition(first: AcceptedFix, second: AcceptedFix): boolean {
+    return first.lat === second.lat && first.lon === second.lon;
+}
+
 /** A receiver that has lost its solution repeats the last position and speed with new timestamps. */
 function isRepeated(previous: AcceptedFix, fix: AcceptedFix): boolean {
-    const hasSpeed = previous.speedMs !== null && fix.speedMs !== null;
-    return hasSpeed && fix.lat === previous.lat && fix.lon === previous.lon;
+    return previous.speedMs !== null && fix.speedMs !== null && isSamePosition(previous, fix);
 }
 
 function isReachable(from: AcceptedFix, to: AcceptedFix): boolean {
@@ -53,17 +59,41 @@ function isReachable(from: AcceptedFix, to: AcceptedFix): boolean {
  * Passes plausible fixes to `onFix` in increasing time, with `speedMs` set to `null` when unknown.
  *
  * A fix that does not continue the trace (the first, one after a gap, or one out of reach) is held
- * until later fixes confirm it, so that a single wrong position never becomes the reference.
+ * until later fixes confirm it, so that a single wrong position never becomes the reference. A
+ * position that freezes at speed is held too, until the next one shows whether the horse halted.
  */
 export function createFixFilter(startTimeMs: number, onFix: (fix: AcceptedFix) => void): FixFilter {
     let lastAccepted: AcceptedFix | null = null;
     let lastReceived: AcceptedFix | null = null;
+    let beforeLastAccepted: AcceptedFix | null = null;
     let candidates: AcceptedFix[] = [];
+    const frozenFixes: AcceptedFix[] = [];
 
     function acceptFixes(fixes: AcceptedFix[]): void {
-        fixes.forEach((fix) => onFix(fix));
-        lastAccepted = fixes[fixes.length - 1];
-        candidates = [];
+        for (const fix of fixes) {
+            beforeLastAccepted = lastAccepted;
+            lastAccepted = fix;
+            candidates = [];
+            onFix(fix);
+        }
+    }
+
+    function isFrozenAtSpeed(fix: AcceptedFix): boolean {
+        return (
+            lastAccepted !== null &&
+            beforeLastAccepted !== null &&
+            isSamePosition(lastAccepted, fix) &&
+            fix.timeMs - lastAccepted.timeMs <= FREEZE_TIMEOUT_MS &&
+            getDistanceM(beforeLastAccepted, lastAccepted) >= MIN_STEP_BEFORE_FREEZE_M
+        );
+    }
+
+    /** Accepts the frozen fixes if `fix` can be reached from them. Otherwise they were stale. */
+    function resolveFrozenFixes(fix: AcceptedFix): void {
+        const fixes = frozenFixes.splice(0);
+        if (fixes.length > 0 && isReachable(fixes[fixes.length - 1], fix)) {
+            acceptFixes(fixes);
+        }
     }
 
     function isContinuation(fix: AcceptedFix): boolean {
@@ -86,7 +116,8 @@ export function createFixFilter(startTimeMs: number, onFix: (fix: AcceptedFix) =
 
     return {
         addFix(sample) {
-            const minTimeMs = lastAccepted ? lastAccepted.timeMs + 1 : startTimeMs;
+            const latest = frozenFixes.at(-1) ?? lastAccepted;
+            const minTimeMs = latest ? latest.timeMs + 1 : startTimeMs;
             if (!(sample.timeMs >= minTimeMs) || !isValid(sample)) {
                 return;
             }
@@ -97,6 +128,11 @@ export function createFixFilter(startTimeMs: number, onFix: (fix: AcceptedFix) =
                 return;
             }
             lastReceived = fix;
+            if (isFrozenAtSpeed(fix)) {
+                frozenFixes.push(fix);
+                return;
+            }
+            resolveFrozenFixes(fix);
             if (isContinuation(fix)) {
                 acceptFixes([fix]);
             } else {
@@ -107,8 +143,11 @@ export function createFixFilter(startTimeMs: number, onFix: (fix: AcceptedFix) =
             }
         },
         flush() {
+            acceptFixes(frozenFixes.splice(0));
             if (candidates.length > 0) {
-                confirmCandidates(candidates[candidates.length - 1], CONFIRMATION_FIX_COUNT - 1);
+                // A fix within reach of the trace needs no other fix to agree with it.
+                const minCount = lastAccepted ? 1 : CONFIRMATION_FIX_COUNT - 1;
+                confirmCandidates(candidates[candidates.length - 1], minCount);
             }
         },
     };

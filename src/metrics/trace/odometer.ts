@@ -1,15 +1,14 @@
 import { MAX_FIX_INTERVAL_MS } from '../constants';
 import { getDistanceM } from '../geo';
 
-import { createDopplerCheck } from './doppler-check';
+import { createDopplerCheck, isSpeedVerified } from './doppler-check';
 import type { AcceptedFix } from './fix-filter';
+import { createPositionNoise } from './position-noise';
+import { createSpikeFilter, type Step } from './spike-filter';
 import type { TracePoint } from './trace';
 
-/** Without a Doppler speed, a smaller displacement is not distinguishable from position noise. */
-const MIN_DISPLACEMENT_M = 12;
-const MIN_DISPLACEMENT_PER_ACCURACY_M = 1.5;
-/** A horse that stays within the minimum displacement for this long is standing. */
-const STANDING_TIMEOUT_MS = 12_000;
+/** Without a Doppler speed, a horse whose position changes more slowly is standing. */
+const MIN_MOVING_SPEED_MS = 1;
 /** Bounds on the ratio of path to chord across a gap. A semicircle has 1.57. */
 const MIN_GAP_PATH_RATIO = 0.95;
 const MAX_GAP_PATH_RATIO = 1.6;
@@ -23,23 +22,8 @@ export interface Odometer {
     getCurrentSpeedMs(): number;
 }
 
-function getMinDisplacementM(fix: AcceptedFix): number {
-    return Math.max(MIN_DISPLACEMENT_M, MIN_DISPLACEMENT_PER_ACCURACY_M * fix.accuracyM);
-}
-
-/** The distance across a gap or a position jump, where the path was not observed. */
-function estimateDistanceM(from: AcceptedFix, to: AcceptedFix, lastSpeedMs: number): number {
-    const intervalMs = to.timeMs - from.timeMs;
-    const meanSpeedMs = ((from.speedMs ?? lastSpeedMs) + (to.speedMs ?? lastSpeedMs)) / 2;
-    const reckonedM = (meanSpeedMs * intervalMs) / 1000;
-    if (to.isJump) {
-        return intervalMs <= MAX_FIX_INTERVAL_MS ? reckonedM : 0;
-    }
-    const chordM = getDistanceM(from, to);
-    if (reckonedM >= chordM * MIN_GAP_PATH_RATIO && reckonedM <= chordM * MAX_GAP_PATH_RATIO) {
-        return reckonedM;
-    }
-    return chordM >= getMinDisplacementM(to) ? chordM : 0;
+function getIntervalS(from: AcceptedFix, to: AcceptedFix): number {
+    return (to.timeMs - from.timeMs) / 1000;
 }
 
 /**
@@ -50,81 +34,116 @@ function estimateDistanceM(from: AcceptedFix, to: AcceptedFix, lastSpeedMs: numb
  */
 export function createOdometer(onPoint: (point: TracePoint) => void): Odometer {
     const getDopplerDistanceM = createDopplerCheck();
+    const noise = createPositionNoise();
+    const spikeFilter = createSpikeFilter(emitPoint);
     const pending: AcceptedFix[] = [];
-    /** The last emitted fix. */
+    /** The fix before the pending ones. */
     let anchor: AcceptedFix;
     let previous: AcceptedFix | null = null;
-    let distanceM = 0;
-    let speedMs = 0;
-    let gapCount = 0;
+    let lastPoint: TracePoint;
 
-    function emitPoint(fix: AcceptedFix, stepSpeedMs: number): void {
-        speedMs = stepSpeedMs;
-        distanceM += (speedMs * (fix.timeMs - anchor.timeMs)) / 1000;
-        anchor = fix;
-        onPoint({ timeMs: fix.timeMs, lat: fix.lat, lon: fix.lon, distanceM, speedMs, gapCount });
+    function emitPoint({ timeMs, lat, lon, speedMs, kind }: Step): void {
+        const distanceM = lastPoint.distanceM + (speedMs * (timeMs - lastPoint.timeMs)) / 1000;
+        const gapCount = lastPoint.gapCount + (kind === 'gap' ? 1 : 0);
+        lastPoint = { timeMs, lat, lon, distanceM, speedMs, gapCount };
+        onPoint(lastPoint);
     }
 
-    function emitStep(fix: AcceptedFix, stepM: number): void {
-        emitPoint(fix, (stepM * 1000) / (fix.timeMs - anchor.timeMs));
+    function resolveFix(fix: AcceptedFix, speedMs: number, kind: Step['kind']): void {
+        anchor = fix;
+        spikeFilter.addStep({ timeMs: fix.timeMs, lat: fix.lat, lon: fix.lon, speedMs, kind });
     }
 
     /** The mean speed that the displacement of the pending fixes implies, up to `maxSpeedMs`. */
     function getPendingSpeedMs(maxSpeedMs: number): number {
         const last = pending[pending.length - 1];
-        const meanSpeedMs = (getDistanceM(anchor, last) * 1000) / (last.timeMs - anchor.timeMs);
-        return Math.min(meanSpeedMs, maxSpeedMs);
+        const meanSpeedMs = getDistanceM(anchor, last) / getIntervalS(anchor, last);
+        return meanSpeedMs < MIN_MOVING_SPEED_MS ? 0 : Math.min(meanSpeedMs, maxSpeedMs);
     }
 
-    function emitPending(maxSpeedMs: number): void {
-        if (pending.length === 0) {
-            return;
+    function resolvePending(maxSpeedMs: number): void {
+        if (pending.length > 0) {
+            const meanSpeedMs = getPendingSpeedMs(maxSpeedMs);
+            pending.splice(0).forEach((fix) => resolveFix(fix, meanSpeedMs, 'unverified'));
         }
-        const meanSpeedMs = getPendingSpeedMs(maxSpeedMs);
-        pending.splice(0).forEach((fix) => emitPoint(fix, meanSpeedMs));
     }
 
     function addPending(fix: AcceptedFix): void {
+        const minDisplacementM = noise.getMinDisplacementM(fix);
         pending.push(fix);
-        if (getDistanceM(anchor, fix) >= getMinDisplacementM(fix)) {
-            emitPending(Infinity);
-        } else if (fix.timeMs - anchor.timeMs >= STANDING_TIMEOUT_MS) {
-            emitPoint(pending.splice(0, 1)[0], 0);
+        if (getDistanceM(anchor, fix) >= minDisplacementM) {
+            resolvePending(Infinity);
+        } else if (getIntervalS(anchor, fix) >= minDisplacementM / MIN_MOVING_SPEED_MS) {
+            resolveFix(pending.splice(0, 1)[0], 0, 'unverified');
         }
     }
 
+    function flush(): void {
+        resolvePending(lastPoint.speedMs);
+        spikeFilter.flush();
+    }
+
+    /** The mean speed across a gap or a position jump, where the path was not observed. */
+    function estimateGapSpeedMs(from: AcceptedFix, to: AcceptedFix): number {
+        const reckonedMs =
+            ((from.speedMs ?? lastPoint.speedMs) + (to.speedMs ?? lastPoint.speedMs)) / 2;
+        if (to.isJump) {
+            return to.timeMs - from.timeMs <= MAX_FIX_INTERVAL_MS ? reckonedMs : 0;
+        }
+        const chordM = getDistanceM(from, to);
+        const pathRatio = (reckonedMs * getIntervalS(from, to)) / chordM;
+        if (pathRatio >= MIN_GAP_PATH_RATIO && pathRatio <= MAX_GAP_PATH_RATIO) {
+            return reckonedMs;
+        }
+        return chordM >= noise.getMinDisplacementM(to) ? chordM / getIntervalS(from, to) : 0;
+    }
+
     function addStep(from: AcceptedFix, to: AcceptedFix): void {
-        const intervalMs = to.timeMs - from.timeMs;
-        if (to.isJump || intervalMs > MAX_FIX_INTERVAL_MS) {
-            emitPending(speedMs);
-            gapCount += 1;
-            emitStep(to, estimateDistanceM(from, to, speedMs));
+        if (to.isJump || to.timeMs - from.timeMs > MAX_FIX_INTERVAL_MS) {
+            flush();
+            resolveFix(to, estimateGapSpeedMs(from, to), 'gap');
             return;
         }
         const chordM = getDistanceM(from, to);
         const stepM =
             getDopplerDistanceM(from, to, chordM) ??
-            (chordM >= getMinDisplacementM(to) ? chordM : null);
+            (chordM >= noise.getMinDisplacementM(to) ? chordM : null);
         if (stepM === null) {
             addPending(to);
             return;
         }
-        emitPending(Math.max(speedMs, (stepM * 1000) / intervalMs));
-        emitStep(to, stepM);
+        const intervalS = getIntervalS(from, to);
+        const speedMs = stepM / intervalS;
+        resolvePending(Math.max(lastPoint.speedMs, speedMs));
+        resolveFix(
+            to,
+            speedMs,
+            isSpeedVerified(to, chordM / intervalS) ? 'verified' : 'unverified',
+        );
     }
 
     return {
         addFix(fix) {
+            noise.addFix(fix);
             if (previous) {
                 addStep(previous, fix);
             } else {
+                const { timeMs, lat, lon } = fix;
                 anchor = fix;
-                emitPoint(fix, 0);
+                lastPoint = { timeMs, lat, lon, distanceM: 0, speedMs: 0, gapCount: 0 };
+                onPoint(lastPoint);
             }
             previous = fix;
         },
-        flush: () => emitPending(speedMs),
+        flush() {
+            if (previous) {
+                flush();
+            }
+        },
         getLastFixTimeMs: () => previous?.timeMs ?? null,
-        getCurrentSpeedMs: () => (pending.length > 0 ? getPendingSpeedMs(speedMs) : speedMs),
+        getCurrentSpeedMs() {
+            const speedMs = previous ? lastPoint.speedMs : 0;
+            return pending.length > 0 ? getPendingSpeedMs(speedMs) : speedMs;
+        },
     };
 }
