@@ -42,9 +42,9 @@ function Inbox(): ReactElement {
 
     return (
         <RowGroup label="Inbox">
-            {messages.slice(0, MAX_MESSAGE_COUNT).map((message) => (
+            {messages.slice(0, MAX_MESSAGE_COUNT).map((message, index) => (
                 <Row
-                    key={message.text}
+                    key={index}
                     title={message.to}
                     subtitle={message.subject}
                     value={message.code ?? undefined}

@@ -6,7 +6,8 @@ test.each([
     ['2027-01-10', 'Today'],
     ['2027-01-09', 'Yesterday'],
     ['2027-01-07', 'Thu 7 Jan'],
-    ['2026-12-14', '14 Dec 2026'],
+    ['2026-12-14', 'Mon 14 Dec'],
+    ['2026-06-14', '14 Jun 2026'],
 ])('%s is %s', (date, expected) => {
     expect(formatDay(date, TODAY)).toBe(expected);
 });

@@ -5,6 +5,9 @@ import { i18n } from './i18n';
 
 dayjs.extend(utc);
 
+/** A date at most this old is unambiguous without its year, also across New Year. */
+const MAX_RECENT_AGE_DAYS = 120;
+
 /** Format of every `date` and `today` parameter in this module. */
 export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 
@@ -28,19 +31,22 @@ export function formatFullDate(date: string): string {
     return dayjs(date).format('D MMM YYYY');
 }
 
-/** `Today`, `Yesterday`, `Thu 7 Jan`, or `7 Jan 2026` in another year. */
+function isYearImplied(date: string, today: string): boolean {
+    const ageDays = dayjs.utc(today).diff(dayjs.utc(date), 'day');
+    return dayjs(date).isSame(today, 'year') || (ageDays > 0 && ageDays <= MAX_RECENT_AGE_DAYS);
+}
+
+/** `Today`, `Yesterday`, `Thu 7 Jan`, or `7 Jan 2026` when the year is not implied. */
 export function formatDay(date: string, today: string): string {
     const ageDays = dayjs.utc(today).diff(dayjs.utc(date), 'day');
     if (ageDays === 0) return i18n.t('dates.today');
     if (ageDays === 1) return i18n.t('dates.yesterday');
-    return dayjs(date).isSame(today, 'year')
-        ? dayjs(date).format('ddd D MMM')
-        : formatFullDate(date);
+    return isYearImplied(date, today) ? dayjs(date).format('ddd D MMM') : formatFullDate(date);
 }
 
-/** `12 Oct to 10 Jan`, with years once the range is a year long or ended in an earlier year. */
+/** `12 Oct to 10 Jan`, with years once the range is a year long or its year is not implied. */
 export function formatDateRange(from: string, to: string, today: string): string {
-    const isUnambiguous = dayjs(to).isSame(today, 'year') && dayjs(to).diff(from, 'month') < 11;
+    const isUnambiguous = isYearImplied(to, today) && dayjs(to).diff(from, 'month') < 11;
     const formatBound = isUnambiguous ? formatShortDate : formatFullDate;
     return i18n.t('dates.range', { from: formatBound(from), to: formatBound(to) });
 }

@@ -15,7 +15,7 @@ test.each([
 });
 
 test.each([
-    ['gallop', 997, 3400, '1000 m gallop'],
+    ['gallop', 985, 3400, '1000 m gallop'],
     ['trot', null, 3400, '3400 m trot'],
     ['swim', null, null, '20 min swim'],
     ['treadmill', null, 12, '20 min treadmill'],

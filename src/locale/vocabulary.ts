@@ -1,4 +1,3 @@
-import round from 'lodash/round';
 import upperFirst from 'lodash/upperFirst';
 
 import { getHorseAge } from '@/metrics/horse-age';
@@ -16,6 +15,8 @@ type Sex = keyof Vocabulary['sex'];
 
 /** Work over a shorter distance, as on a treadmill, is described by its duration. */
 const MIN_DESCRIBED_DISTANCE_M = 100;
+/** Trainers name work by a round distance, so 990 m is described as 1000 m. */
+const DESCRIBED_DISTANCE_STEP_M = 50;
 const INTENSITIES = [1, 2, 3, 4] as const;
 const GOING_SCALES = {
     australia: [
@@ -127,7 +128,8 @@ export function describeWork(
     },
     format: UnitFormat,
 ): string {
-    const distanceM = round(metrics.fastestEffortDistanceM ?? metrics.distanceM ?? 0, -1);
+    const measuredM = metrics.fastestEffortDistanceM ?? metrics.distanceM ?? 0;
+    const distanceM = Math.round(measuredM / DESCRIBED_DISTANCE_STEP_M) * DESCRIBED_DISTANCE_STEP_M;
     const amount =
         distanceM >= MIN_DESCRIBED_DISTANCE_M
             ? format.formatDistance(distanceM)

@@ -93,14 +93,16 @@ function createTypeStyle(
 }
 
 const typography = {
-    title: createTypeStyle('extrabold', 34, 41, -1.2),
-    heading: createTypeStyle('extrabold', 28, 34, -0.9),
+    title: createTypeStyle('extrabold', 34, 41, -1),
+    heading: createTypeStyle('extrabold', 28, 34, -0.6),
     section: createTypeStyle('bold', 20, 26, -0.3),
     cardTitle: createTypeStyle('semibold', 18, 24, -0.2),
     body: createTypeStyle('regular', 16, 22),
     bodyMedium: createTypeStyle('medium', 16, 22),
     bodyStrong: createTypeStyle('semibold', 16, 22),
     label: createTypeStyle('semibold', 14, 20),
+    /** A label in a column of fixed width. */
+    labelNarrow: createTypeStyle('semibold', 14, 20, -0.1),
     detail: createTypeStyle('medium', 14, 20),
     caption: createTypeStyle('medium', 12, 16),
     captionStrong: createTypeStyle('semibold', 12, 16),
@@ -116,6 +118,7 @@ const DEFAULT_MAX_FONT_SCALE = 1.6;
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
     figureHero: 1,
     figureLarge: 1.1,
+    labelNarrow: 1.1,
     figure: 1.15,
     title: 1.2,
     heading: 1.3,

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName } from '@/theme/tokens';
@@ -8,8 +9,15 @@ import { Icon } from '../primitives/icon';
 import { Touchable } from '../primitives/touchable';
 import { BUTTON_VARIANTS, type ButtonVariant } from './button-variants';
 
+type TargetSize = 'target' | 'riderTarget';
+
 const styles = StyleSheet.create((theme) => ({
-    button: (background: ColorName | null) => ({
+    // The margin cancels the padding, so that a larger target does not move the circle.
+    target: (targetSize: TargetSize) => {
+        const extension = (theme.size[targetSize] - theme.size.target) / 2;
+        return { padding: extension, margin: -extension };
+    },
+    circle: (background: ColorName | null) => ({
         width: theme.size.target,
         height: theme.size.target,
         alignItems: 'center',
@@ -24,6 +32,8 @@ interface IconButtonProps {
     label: string;
     onPress: () => void;
     variant?: ButtonVariant;
+    /** The size of the area that can be pressed. The circle keeps its size. */
+    targetSize?: TargetSize;
     isDisabled?: boolean;
 }
 
@@ -32,6 +42,7 @@ export function IconButton({
     label,
     onPress,
     variant = 'secondary',
+    targetSize = 'target',
     isDisabled,
 }: IconButtonProps): ReactElement {
     const { background, foreground } = BUTTON_VARIANTS[variant];
@@ -42,9 +53,11 @@ export function IconButton({
             hitSlop={4}
             isDisabled={isDisabled}
             onPress={onPress}
-            style={styles.button(background)}
+            style={styles.target(targetSize)}
         >
-            <Icon icon={icon} size={24} color={foreground} />
+            <View style={styles.circle(background)}>
+                <Icon icon={icon} size={24} color={foreground} />
+            </View>
         </Touchable>
     );
 }

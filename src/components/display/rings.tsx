@@ -41,7 +41,7 @@ export function ProgressRing({
     const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
     return (
         <View style={styles.ring(size)}>
-            <Svg width={size} height={size}>
+            <Svg aria-hidden width={size} height={size}>
                 <Circle {...circleProps} stroke={colors.surfaceRaised} />
                 {progress > 0 && (
                     <Circle

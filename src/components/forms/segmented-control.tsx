@@ -72,7 +72,7 @@ export function SegmentedControl<Value>({
                             style={styles.segment}
                         >
                             <Text
-                                variant="label"
+                                variant="labelNarrow"
                                 color={isSelected ? 'text' : 'textMuted'}
                                 align="center"
                                 numberOfLines={1}

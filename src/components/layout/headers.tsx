@@ -14,15 +14,19 @@ import { HStack, VStack } from '../primitives/stack';
 import { Text } from '../primitives/text';
 import { goBack } from './go-back';
 
+/** A longer title between two buttons is set in smaller type, so that all of it shows. */
+const MAX_SHORT_TITLE_LENGTH = 20;
+
 const styles = StyleSheet.create((theme) => ({
     bar: (topInset: number, isAccent: boolean) => ({
-        paddingTop: topInset + theme.space(2),
-        paddingBottom: theme.space(isAccent ? 4 : 2),
+        paddingTop: topInset + theme.space(isAccent ? 3 : 2),
+        paddingBottom: theme.space(isAccent ? 3 : 2),
         paddingHorizontal: theme.gutter,
         gap: theme.space(3),
         backgroundColor: isAccent ? theme.colors.accent : theme.colors.background,
     }),
     row: { minHeight: theme.size.target },
+    largeTitles: { paddingBottom: theme.space(1) },
     slot: { minWidth: theme.size.target },
 }));
 
@@ -80,11 +84,9 @@ export function ChildHeader({
                 {title !== undefined && (
                     <Text
                         role="heading"
-                        variant="figureSmall"
+                        variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'label' : 'figureSmall'}
                         isTabular={false}
                         align="center"
-                        numberOfLines={2}
-                        adjustsFontSizeToFit
                     >
                         {title}
                     </Text>
@@ -118,14 +120,10 @@ export function AccentHeader({
 }: AccentHeaderProps): ReactElement {
     const { t } = useTranslation();
     const isFocused = useIsFocused();
+    const compactVariant = title.length > MAX_SHORT_TITLE_LENGTH ? 'labelNarrow' : 'section';
     const titles = (
-        <VStack isFlexible={!isLarge}>
-            <Text
-                role="heading"
-                variant={isLarge ? 'heading' : 'section'}
-                color="onAccent"
-                numberOfLines={isLarge ? 3 : 2}
-            >
+        <VStack isFlexible={!isLarge} style={isLarge && styles.largeTitles}>
+            <Text role="heading" variant={isLarge ? 'heading' : compactVariant} color="onAccent">
                 {title}
             </Text>
             {subtitle !== undefined && (
@@ -141,6 +139,7 @@ export function AccentHeader({
             <HStack gap={3} justify="space-between">
                 <IconButton
                     variant="onAccent"
+                    targetSize="riderTarget"
                     icon={minimiseLabel ? ChevronDown : ChevronLeft}
                     label={minimiseLabel ?? t('actions.back')}
                     onPress={onBack}

@@ -9,7 +9,6 @@ import {
     type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName } from '@/theme/tokens';
@@ -33,8 +32,9 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         gap: theme.space(3),
     },
+    divider: { height: 1, backgroundColor: theme.colors.hairline },
     stressedText: { flex: 1 },
-    mutedText: { maxWidth: '55%', flexShrink: 0 },
+    mutedText: { maxWidth: '60%', flexShrink: 0 },
 }));
 
 /** Separates the rendered `children` with hairlines. */
@@ -45,7 +45,7 @@ export function RowList({ children }: PropsWithChildren): ReactElement {
                 .filter(isValidElement)
                 .map((child, index) => (
                     <Fragment key={child.key}>
-                        {index > 0 && <Divider bold />}
+                        {index > 0 && <View style={styles.divider} />}
                         {child}
                     </Fragment>
                 ))}
@@ -127,7 +127,6 @@ export function Row({
                     variant={isValueStressed ? 'bodyStrong' : 'detail'}
                     color={isValueStressed ? 'text' : 'textMuted'}
                     align="right"
-                    numberOfLines={3}
                     style={isValueStressed ? styles.stressedText : styles.mutedText}
                 >
                     {value}

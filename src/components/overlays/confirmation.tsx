@@ -88,11 +88,17 @@ function ConfirmationDialog({ confirmation }: { confirmation: Confirmation }): R
                 </VStack>
                 <VStack gap={2}>
                     <Button
+                        size="large"
                         variant={isDestructive ? 'destructive' : 'primary'}
                         label={confirmLabel}
                         onPress={() => settleConfirmation(true)}
                     />
-                    <Button variant="raised" label={cancelLabel} onPress={cancelConfirmation} />
+                    <Button
+                        size="large"
+                        variant="raised"
+                        label={cancelLabel}
+                        onPress={cancelConfirmation}
+                    />
                 </VStack>
             </View>
         </View>

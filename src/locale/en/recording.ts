@@ -24,7 +24,7 @@ export const recording = {
         pairGirthMessage: 'Every session needs heart rate. Fetlock sensors are optional.',
         wetCoat: 'No heartbeat yet. Wet the coat under the girth. You can still start.',
         callouts: 'Call out sectionals',
-        calloutsHint: 'Hear each split as you pass it',
+        calloutsHint: 'Hear each split aloud',
         start: 'Start',
         noHorsesTitle: 'No horses to record',
         noHorsesTrainer: 'Add a horse, then come back to time its work.',

@@ -22,7 +22,7 @@ export const settings = {
     callouts: {
         label: 'While riding',
         title: 'Call out sectionals',
-        subtitle: 'Hear each split as you pass it',
+        subtitle: 'Hear each split aloud',
         threshold: 'Faster than',
         thresholdHint: 'That is {{pace}}. Slower sectionals stay silent.',
     },

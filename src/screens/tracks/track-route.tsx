@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Track } from '@/api/types';
-import { EmptyState, LoadingState, Screen } from '@/components';
+import { EmptyState, goBack, LoadingState, Screen } from '@/components';
 import { useIsStableLoaded, useTrack } from '@/hooks/use-records';
 
 /** Renders `component` for the route's `trackId`, or the state that prevents it. */
@@ -13,7 +13,7 @@ export function TrackRoute({
 }: {
     component: ComponentType<{ track: Track }>;
 }): ReactElement {
-    const { t } = useTranslation('tracks');
+    const { t } = useTranslation(['tracks', 'common']);
     const { trackId } = useLocalSearchParams<{ trackId: string }>();
     const track = useTrack(trackId);
     const isStableLoaded = useIsStableLoaded();
@@ -25,6 +25,7 @@ export function TrackRoute({
                     icon={SearchX}
                     title={t('missing.title')}
                     message={t('missing.message')}
+                    action={{ label: t('common:notFound.back'), onPress: goBack }}
                 />
             ) : (
                 <LoadingState />

@@ -48,7 +48,7 @@ function ReadinessRing({ status }: { status: HorseStatus | null }): ReactElement
     const score = status?.score ?? null;
     const isEstimate = score !== null && status?.missingComponents.length !== 0;
     return (
-        <VStack align="center">
+        <VStack gap={1} align="center">
             <ScoreRing score={score} label={t('card.readiness')} size={RING_SIZE} />
             {isEstimate && (
                 <Text variant="caption" color="textMuted">

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -79,6 +80,7 @@ export function HorseList({ horses, query }: HorseListProps): ReactElement {
     );
     const emptyFilterState = (
         <EmptyState
+            icon={ListFilter}
             title={t(`list.emptyFilter.${filter}`)}
             message={t(`list.emptyFilterMessage.${filter}`)}
             secondaryAction={

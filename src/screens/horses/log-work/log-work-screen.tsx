@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
+import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import {
     DateField,
     EditorScreen,
     EmptyState,
+    goBack,
     FieldFrame,
     MultiSelectField,
     RowGroup,
@@ -165,12 +167,17 @@ function LogWorkForm({ horses }: { horses: Horse[] }): ReactElement {
 }
 
 export function LogWorkScreen(): ReactElement {
-    const { t } = useTranslation('horses');
+    const { t } = useTranslation(['horses', 'common']);
     const horses = useHorses().filter(canAddToHorse);
     if (horses.length > 0) return <LogWorkForm horses={horses} />;
     return (
-        <Screen navigation="close">
-            <EmptyState title={t('logWork.emptyTitle')} message={t('logWork.emptyMessage')} />
+        <Screen title={t('logWork.title')} navigation="close">
+            <EmptyState
+                icon={ChessKnight}
+                title={t('logWork.emptyTitle')}
+                message={t('logWork.emptyMessage')}
+                action={{ label: t('common:notFound.back'), onPress: goBack }}
+            />
         </Screen>
     );
 }

@@ -77,7 +77,7 @@ export function CaptureProgress({ state, isConnected }: CaptureProgressProps): R
         <>
             <VStack align="center" justify="center" style={styles.ring}>
                 <ProgressRing progress={elapsedMs / HRV_DURATION_MS} size={RING_SIZE}>
-                    <Text role="timer" variant="figureHero" maxFontSizeMultiplier={1}>
+                    <Text role="timer" variant="figureHero">
                         {formatCountdown(HRV_DURATION_MS - elapsedMs)}
                     </Text>
                     <Text variant="detail" color="textMuted">

@@ -1,4 +1,5 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import ChessKnight from 'lucide-react-native/icons/chess-knight';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -97,6 +98,7 @@ function NoHorsesState(): ReactElement {
     };
     return (
         <EmptyState
+            icon={ChessKnight}
             title={t('preSession.noHorsesTitle')}
             message={t(canManageStable ? 'preSession.noHorsesTrainer' : 'preSession.noHorsesRider')}
             action={canManageStable ? action : undefined}

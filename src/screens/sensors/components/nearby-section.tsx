@@ -28,14 +28,15 @@ function NearbySensorRow({ sensor }: { sensor: NearbySensor }): ReactElement {
     return (
         <Row
             left={<SensorMark type={type} />}
-            title={serialNumber ?? t('nearby.reading')}
+            title={model}
             subtitle={joinFacts(
-                model,
+                serialNumber ?? t('nearby.reading'),
                 batteryPercent !== null && t('batteryShort', { percent: batteryPercent }),
             )}
             right={
                 <Button
                     size="small"
+                    variant="raised"
                     label={t('nearby.pair')}
                     aria-label={t('nearby.pairLabel', { name: `${model} ${serialNumber ?? ''}` })}
                     isDisabled={serialNumber === null}

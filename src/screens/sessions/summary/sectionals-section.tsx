@@ -107,7 +107,7 @@ function WeatherNote({
             {session.weather && (
                 <Touchable
                     role="link"
-                    hitSlop={14}
+                    style={styles.control}
                     onPress={() => void lifecycle.openUrl(WEATHER_SOURCE_URL)}
                 >
                     <Text variant="caption" color="textMuted" style={styles.attribution}>
