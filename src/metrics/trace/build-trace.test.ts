@@ -14,6 +14,9 @@ const moveNorth = (fix, distanceM) => ({ ...fix, ...getDestination(fix, 0, dista
 const mapRange = (from, to, change) =>
     BASE_FIXES.map((fix, index) => (index >= from && index <= to ? change(fix) : fix));
 const setSpeed = (from, to, speedMs) => mapRange(from, to, (fix) => ({ ...fix, speedMs }));
+const removeSpeeds = (fixes) => fixes.map((fix) => ({ ...fix, speedMs: null }));
+const freeze = (from, to) =>
+    mapRange(from, to, ({ timeMs }) => ({ ...BASE_FIXES[from - 1], timeMs, speedMs: 0 }));
 const getMetrics = (locations) => analyzeParts({ locations }).metrics;
 
 describe('a straight 1,008 m at 16 m/s is unchanged by', () => {
@@ -31,10 +34,20 @@ describe('a straight 1,008 m at 16 m/s is unchanged by', () => {
         ['null island in mid-trace', mapRange(30, 30, (fix) => ({ ...fix, ...NULL_ISLAND }))],
         ['one distant outlier', mapRange(30, 30, (fix) => moveNorth(fix, 500))],
         ['one outlier within reach', mapRange(30, 30, (fix) => moveNorth(fix, 20))],
+        ['an outlier within reach as the first fix', mapRange(0, 0, (fix) => moveNorth(fix, 18))],
+        [
+            'an outlier within reach, without speeds',
+            removeSpeeds(mapRange(30, 30, (fix) => moveNorth(fix, 18))),
+        ],
+        [
+            'offset positions within reach, without speeds',
+            removeSpeeds(mapRange(30, 36, (fix) => moveNorth(fix, 18))),
+        ],
         ['an outlier as the second fix', mapRange(1, 1, (fix) => moveNorth(fix, 500))],
         ['three outliers in a row', mapRange(30, 32, (fix) => moveNorth(fix, 500))],
         ['inaccurate fixes', mapRange(30, 32, (fix) => ({ ...moveNorth(fix, 15), accuracyM: 65 }))],
         ['a frozen position', mapRange(30, 32, ({ timeMs }) => ({ ...BASE_FIXES[29], timeMs }))],
+        ['a position that freezes for 2 s with speed 0', freeze(30, 31)],
         ['duplicate fixes', BASE_FIXES.flatMap((fix) => [fix, fix])],
         ['fixes in reverse order', [...BASE_FIXES].reverse()],
         ['speed null', setSpeed(0, 63, null)],
@@ -44,6 +57,7 @@ describe('a straight 1,008 m at 16 m/s is unchanged by', () => {
         ['one speed spike', setSpeed(30, 30, 24)],
         ['an impossible speed', setSpeed(30, 35, 60)],
         ['a speed that is too low throughout', setSpeed(0, 63, 5)],
+        ['a speed that is too high throughout', setSpeed(0, 63, 22)],
         ['a speed that is too high for twenty seconds', setSpeed(20, 39, 23)],
     ])('%s', (_, locations) => {
         const { metrics, breakdown } = analyzeParts({ locations });
@@ -75,6 +89,32 @@ test('an outlier that ends a gap adds no distance', () => {
     expect(getMetrics(locations).distanceM).toBeCloseTo(1008, 0);
 });
 
+test('a position that freezes for 9 s with speed 0 loses no distance', () => {
+    expect(getMetrics(freeze(20, 28)).distanceM).toBeCloseTo(1008, 0);
+});
+
+test('a halt at one exact position is observed standing', () => {
+    const trace = buildTrace(createFixes([16, 20], [0, 20]), { startTimeMs: 0, endTimeMs: 40_000 });
+
+    expect(trace.at(-1)).toMatchObject({ timeMs: 40_000, speedMs: 0, gapCount: 0 });
+});
+
+test('a single last fix after a gap counts', () => {
+    const locations = BASE_FIXES.filter(({ timeMs }) => timeMs <= 50_000 || timeMs === 63_000);
+
+    expect(getMetrics(locations).distanceM).toBeCloseTo(1008, 0);
+});
+
+test('a short change of speed that Doppler and positions agree on is kept', () => {
+    expect(getMetrics(createFixes([16, 30], [5, 2], [16, 30])).distanceM).toBeCloseTo(970, 0);
+});
+
+test('the ends of a range between fixes are interpolated', () => {
+    const trace = buildTrace(BASE_FIXES, { startTimeMs: 250, endTimeMs: 62_750 });
+
+    expect(trace.at(-1).distanceM).toBeCloseTo(1000, 0);
+});
+
 test('a drive at motorway speed sets no top speed', () => {
     expect(getMetrics(createFixes([16, 30], [31, 60])).topSpeedMs).toBeCloseTo(16, 1);
 });
@@ -83,8 +123,8 @@ describe.each([0, null, -1, 0.4, 16])('two minutes standing with speed %p', (spe
     const createStandingFixes = (getPosition) =>
         createFixes([0, 120]).map((fix, index) => ({ ...fix, ...getPosition(index), speedMs }));
 
-    test('adds under 10 m when positions alternate 3 m apart', () => {
-        const locations = createStandingFixes((index) => moveNorth(ORIGIN, (index % 2) * 3));
+    test.each([3, 20])('adds under 10 m when positions alternate %d m apart', (jitterM) => {
+        const locations = createStandingFixes((index) => moveNorth(ORIGIN, (index % 2) * jitterM));
 
         expect(getMetrics(locations).distanceM).toBeLessThan(10);
     });
@@ -100,6 +140,21 @@ describe.each([0, null, -1, 0.4, 16])('two minutes standing with speed %p', (spe
 
         expect(getMetrics(locations).distanceM).toBeLessThan(10);
     });
+});
+
+test('standing adds under 10 m when the receiver derives its speed from the jitter', () => {
+    const locations = createFixes([0, 120]).map((fix, index) => ({
+        ...moveNorth(fix, (index % 2) * 3),
+        speedMs: 3,
+    }));
+
+    expect(getMetrics(locations).distanceM).toBeLessThan(10);
+});
+
+test('a walk is measured from positions of poor accuracy', () => {
+    const locations = createFixes([1.5, 200]).map((fix) => ({ ...fix, accuracyM: 20 }));
+
+    expect(getMetrics(removeSpeeds(locations)).distanceM).toBeCloseTo(300, -1);
 });
 
 test('a walk without Doppler speed is measured from positions', () => {

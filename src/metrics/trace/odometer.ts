@@ -35,7 +35,7 @@ function getIntervalS(from: AcceptedFix, to: AcceptedFix): number {
 export function createOdometer(onPoint: (point: TracePoint) => void): Odometer {
     const getDopplerDistanceM = createDopplerCheck();
     const noise = createPositionNoise();
-    const spikeFilter = createSpikeFilter(emitPoint);
+    const spikeFilter = createSpikeFilter(noise.getSpeedNoiseMs, emitPoint);
     const pending: AcceptedFix[] = [];
     /** The fix before the pending ones. */
     let anchor: AcceptedFix;

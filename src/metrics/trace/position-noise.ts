@@ -1,4 +1,4 @@
-import { sumSimple } from 'simple-statistics';
+import { median, sumSimple } from 'simple-statistics';
 
 import { getDistanceM, interpolateCoordinate } from '../geo';
 
@@ -7,15 +7,19 @@ import type { AcceptedFix } from './fix-filter';
 const MIN_DISPLACEMENT_M = 12;
 const MIN_DISPLACEMENT_PER_ACCURACY_M = 1.5;
 /** With white noise, two positions are this many mean deviations apart once in 10,000 fixes. */
-const MIN_DISPLACEMENT_PER_DEVIATION_M = 4.4;
+const NOISE_BOUND_DEVIATION_COUNT = 4.4;
 const DEVIATION_WINDOW_SIZE = 16;
 /** A mean over fewer deviations would take the horse's first acceleration for noise. */
-const MIN_DEVIATION_COUNT = 4;
+const MIN_MEAN_DEVIATION_COUNT = 4;
+/** One wrong position raises three deviations, which must not reach the median. */
+const MIN_MEDIAN_DEVIATION_COUNT = 7;
 
 export interface PositionNoise {
     addFix(fix: AcceptedFix): void;
     /** A smaller displacement up to `fix` is not distinguishable from position noise. */
     getMinDisplacementM(fix: AcceptedFix): number;
+    /** The bound of the speed error that noise gives a 1 s step; 0 until enough fixes are seen. */
+    getSpeedNoiseMs(): number;
 }
 
 /** The distance of `middle` from uniform motion between its neighbours, scaled to 1 Hz fixes. */
@@ -45,12 +49,16 @@ export function createPositionNoise(): PositionNoise {
         },
         getMinDisplacementM({ accuracyM }) {
             const deviationM =
-                sumSimple(deviationsM) / Math.max(deviationsM.length, MIN_DEVIATION_COUNT);
+                sumSimple(deviationsM) / Math.max(deviationsM.length, MIN_MEAN_DEVIATION_COUNT);
             return Math.max(
                 MIN_DISPLACEMENT_M,
                 MIN_DISPLACEMENT_PER_ACCURACY_M * accuracyM,
-                MIN_DISPLACEMENT_PER_DEVIATION_M * deviationM,
+                NOISE_BOUND_DEVIATION_COUNT * deviationM,
             );
         },
+        getSpeedNoiseMs: () =>
+            deviationsM.length < MIN_MEDIAN_DEVIATION_COUNT
+                ? 0
+                : NOISE_BOUND_DEVIATION_COUNT * median(deviationsM),
     };
 }

@@ -7,8 +7,8 @@ const WINDOW_SIZE = 5;
 const WINDOW_RADIUS = (WINDOW_SIZE - 1) / 2;
 /** The median of fewer steps does not identify a spike. */
 const MIN_WINDOW_SIZE = 3;
-/** A step that differs by more from the median of its window is a spike. */
-const MAX_DEVIATION_MS = 4;
+/** A step that differs by less from the speeds around it is never a spike. */
+const MIN_SPIKE_MS = 4;
 
 /** The travel from the preceding fix to a position. */
 export interface Step extends Coordinate {
@@ -28,15 +28,20 @@ export interface SpikeFilter {
  * Replaces the speed of a spike with the median of the steps around it (a Hampel filter), so that
  * a wrong position within reach sets no top speed or best. A step that is verified or continues the
  * preceding speed is emitted at once; any other is held until its window is complete.
+ *
+ * @param getSpeedNoiseMs Returns the bound of ordinary noise, which is not a spike.
  */
-export function createSpikeFilter(onStep: (step: Step) => void): SpikeFilter {
+export function createSpikeFilter(
+    getSpeedNoiseMs: () => number,
+    onStep: (step: Step) => void,
+): SpikeFilter {
     const heldSteps: Step[] = [];
     /** The speeds of the latest emitted steps since the last gap. */
     let emittedSpeedsMs: number[] = [];
 
     function isPlausible({ kind, speedMs }: Step): boolean {
         const previousMs = emittedSpeedsMs.at(-1) ?? Infinity;
-        return kind === 'verified' || Math.abs(speedMs - previousMs) <= MAX_DEVIATION_MS;
+        return kind === 'verified' || Math.abs(speedMs - previousMs) <= MIN_SPIKE_MS;
     }
 
     function isWindowComplete(): boolean {
@@ -51,7 +56,9 @@ export function createSpikeFilter(onStep: (step: Step) => void): SpikeFilter {
         const heldSpeedsMs = heldSteps.map(({ speedMs }) => speedMs);
         const window = [...emittedSpeedsMs, ...heldSpeedsMs].slice(-WINDOW_SIZE);
         const medianMs = window.length >= MIN_WINDOW_SIZE ? median(window) : step.speedMs;
-        return Math.abs(step.speedMs - medianMs) > MAX_DEVIATION_MS ? medianMs : step.speedMs;
+        // Noise cancels over the steps of a moving horse, but only adds to those of a standing one.
+        const toleranceMs = Math.max(MIN_SPIKE_MS, medianMs > 0 ? getSpeedNoiseMs() : 0);
+        return Math.abs(step.speedMs - medianMs) > toleranceMs ? medianMs : step.speedMs;
     }
 
     function emitOldestStep(): void {
