@@ -14,7 +14,14 @@ from firstlot.live.schemas import (
     LiveStop,
 )
 
-PAYLOAD_MODELS: list[type[BaseModel]] = [LiveAuth, LiveStart, LiveMetricsMessage, LiveStop, LiveAck, LiveStateMessage]
+PAYLOAD_MODELS: list[type[BaseModel]] = [
+    LiveAuth,
+    LiveStart,
+    LiveMetricsMessage,
+    LiveStop,
+    LiveAck,
+    LiveStateMessage,
+]
 
 
 def add_live_schemas(document: dict[str, Any]) -> dict[str, Any]:
