@@ -26,6 +26,10 @@ function getIntervalS(from: AcceptedFix, to: AcceptedFix): number {
     return (to.timeMs - from.timeMs) / 1000;
 }
 
+function getStepKind(fix: AcceptedFix, positionSpeedMs: number): Step['kind'] {
+    return isSpeedVerified(fix, positionSpeedMs) ? 'verified' : 'unverified';
+}
+
 /**
  * Assigns a cumulative distance to each fix and passes the result to `onPoint`.
  *
@@ -64,7 +68,9 @@ export function createOdometer(onPoint: (point: TracePoint) => void): Odometer {
     function resolvePending(maxSpeedMs: number): void {
         if (pending.length > 0) {
             const meanSpeedMs = getPendingSpeedMs(maxSpeedMs);
-            pending.splice(0).forEach((fix) => resolveFix(fix, meanSpeedMs, 'unverified'));
+            pending
+                .splice(0)
+                .forEach((fix) => resolveFix(fix, meanSpeedMs, getStepKind(fix, meanSpeedMs)));
         }
     }
 
@@ -115,11 +121,7 @@ export function createOdometer(onPoint: (point: TracePoint) => void): Odometer {
         const intervalS = getIntervalS(from, to);
         const speedMs = stepM / intervalS;
         resolvePending(Math.max(lastPoint.speedMs, speedMs));
-        resolveFix(
-            to,
-            speedMs,
-            isSpeedVerified(to, chordM / intervalS) ? 'verified' : 'unverified',
-        );
+        resolveFix(to, speedMs, getStepKind(to, chordM / intervalS));
     }
 
     return {
