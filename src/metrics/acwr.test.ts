@@ -42,15 +42,22 @@ test.each([0, 1, 13])('%p days of sessions are a baseline in progress', (dayCoun
     });
 });
 
+test('13 days of sessions are still a baseline on the morning of day 14', () => {
+    const rows = createRows(repeat(30, 13), addDays(TODAY, -1));
+
+    expect(getAcwr(rows, TODAY)).toEqual({ state: 'building', dayCount: 13 });
+});
+
 test.each([
     ['every day', [30]],
     ['six days a week', [25, 45, 25, 25, 50, 20, null]],
     ['three days a week', [40, null, 40, null, 40, null, null]],
-])('a horse worked %s is green from day 14 to 60', (_, week) => {
+])('a horse worked %s is green after each day from 14 to 60', (_, week) => {
     for (let dayCount = 14; dayCount <= 60; dayCount += 1) {
         const loads = Array.from({ length: dayCount }, (_, index) => week[index % week.length]);
+        const rows = createRows(loads, addDays(TODAY, -1));
 
-        expect(getAcwr(createRows(loads), TODAY)).toMatchObject({ band: 'inRange' });
+        expect(getAcwr(rows, TODAY)).toMatchObject({ band: 'inRange' });
     }
 });
 

@@ -13,7 +13,7 @@ export type AcwrBand = 'low' | 'inRange' | 'high' | 'veryHigh';
 export type Acwr =
     | {
           state: 'building';
-          /** The day of the baseline, from 1; 0 without a session in the last 28 days. */
+          /** The days from the baseline's first session to the windows' end; 0 without one. */
           dayCount: number;
       }
     | {
@@ -91,14 +91,13 @@ function getMeanLoad(loads: DailyLoads, endIndex: number, dayCount: number): num
 /** The ACWR that was shown `daysAgo` days before the reference date of `loads`. */
 export function getAcwrOnDay(loads: DailyLoads, daysAgo: number): Acwr {
     const startIndex = findBaselineStart(loads, daysAgo);
-    const dayCount = startIndex === null ? 0 : startIndex - daysAgo + 1;
-    if (startIndex === null || dayCount < BASELINE_DAY_COUNT) {
+    const endIndex = loads[daysAgo] === undefined ? daysAgo + 1 : daysAgo;
+    const dayCount = startIndex === null ? 0 : startIndex - endIndex + 1;
+    if (dayCount < BASELINE_DAY_COUNT) {
         return { state: 'building', dayCount };
     }
-    const endIndex = loads[daysAgo] === undefined ? daysAgo + 1 : daysAgo;
-    const elapsedDayCount = Math.min(startIndex - endIndex + 1, CHRONIC_DAY_COUNT);
     const acuteLoad = getMeanLoad(loads, endIndex, ACUTE_DAY_COUNT);
-    const chronicLoad = getMeanLoad(loads, endIndex, elapsedDayCount);
+    const chronicLoad = getMeanLoad(loads, endIndex, Math.min(dayCount, CHRONIC_DAY_COUNT));
     if (chronicLoad === 0) {
         return { state: 'building', dayCount: 0 };
     }
