@@ -1,8 +1,8 @@
 import type { HeartRateSample } from './types';
 
 const MEDIAN_WINDOW_MS = 5000;
-/** A median of fewer samples does not remove a spike. */
-const MIN_MEDIAN_SAMPLE_COUNT = 3;
+/** A median of samples that span less of the window does not remove a spike. */
+const MIN_MEDIAN_SPAN_MS = MEDIAN_WINDOW_MS / 2;
 /** Heart rate peaks shortly after the work ends. */
 export const PEAK_DELAY_MS = 15_000;
 
@@ -32,7 +32,7 @@ export function createHeartRateSeries(startTimeMs: number): HeartRateSeries {
             windowStartIndex += 1;
         }
         const window = samples.slice(windowStartIndex);
-        if (window.length < MIN_MEDIAN_SAMPLE_COUNT) {
+        if (endTimeMs - window[0].timeMs < MIN_MEDIAN_SPAN_MS) {
             return;
         }
         // The lower median, so that the peak is a value that the sensor reported.

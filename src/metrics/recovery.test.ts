@@ -129,3 +129,23 @@ test.each([
 
     expect(analyzeParts({ stopTimeMs: 60_000, heartRates }).metrics.peakHr).toBe(expected);
 });
+
+test('peak heart rate ignores a spike in the first two samples', () => {
+    const heartRates = createHeartRates([255, 2], [200, 60]);
+
+    expect(analyzeParts({ stopTimeMs: 60_000, heartRates }).metrics.peakHr).toBe(200);
+});
+
+test('peak heart rate is measured from a sensor that notifies every 3 s', () => {
+    const heartRates = HEART_RATES.filter(({ timeMs }) => timeMs % 3000 === 0);
+
+    expect(analyzeParts({ stopTimeMs: 60_000, heartRates }).metrics.peakHr).toBe(210);
+});
+
+test.each([30, 240])('a spike of %d bpm at 240 s does not set the score', (bpm) => {
+    const heartRates = HEART_RATES.map((sample) =>
+        sample.timeMs === 300_000 ? { ...sample, bpm } : sample,
+    );
+
+    expect(analyzeParts({ stopTimeMs: 60_000, heartRates }).metrics.recoveryScore).toBe(70);
+});

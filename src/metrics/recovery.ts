@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import findLast from 'lodash/findLast';
+import { median } from 'simple-statistics';
 
 import type { EffortRange } from './effort-detector';
 import { type HeartRateSeries, PEAK_DELAY_MS } from './heart-rate-series';
@@ -9,6 +10,8 @@ import type { HeartRateSample, RecoveryHeartRates, SessionMetrics } from './type
 
 const RESTING_BPM = 40;
 const SAMPLE_TOLERANCE_MS = 2000;
+/** A sample this far from the median of those within the tolerance is a sensor fault. */
+const MIN_SPIKE_BPM = 40;
 /** Recovery is timed from Stop when Stop follows the hard work within this time. */
 const MAX_STOP_DELAY_MS = 10_000;
 /** An effort is hard work when its heart rate came this close to the peak. */
@@ -85,6 +88,20 @@ export function findRecoveryOrigin(
         : { origin: 'stop', originTimeMs: stopTimeMs };
 }
 
+/** The nearest sample that is not a spike, which would otherwise set the score alone. */
+function findRecoverySample(
+    samples: readonly HeartRateSample[],
+    timeMs: number,
+): HeartRateSample | null {
+    const window = sliceByTime(samples, timeMs - SAMPLE_TOLERANCE_MS, timeMs + SAMPLE_TOLERANCE_MS);
+    if (window.length === 0) {
+        return null;
+    }
+    const medianBpm = median(window.map(({ bpm }) => bpm));
+    const validSamples = window.filter(({ bpm }) => Math.abs(bpm - medianBpm) < MIN_SPIKE_BPM);
+    return findNearest(validSamples, timeMs, SAMPLE_TOLERANCE_MS);
+}
+
 function getHeartRatesAfter(
     samples: readonly HeartRateSample[],
     originTimeMs: number,
@@ -93,7 +110,7 @@ function getHeartRatesAfter(
     const nextEffortMs = effortStartTimesMs.find((timeMs) => timeMs >= originTimeMs) ?? Infinity;
     function getBpm(delayS: number): number | null {
         const timeMs = originTimeMs + delayS * 1000;
-        const sample = findNearest(samples, timeMs, SAMPLE_TOLERANCE_MS);
+        const sample = findRecoverySample(samples, timeMs);
         return sample && timeMs <= nextEffortMs ? sample.bpm : null;
     }
     return { s30: getBpm(30), s60: getBpm(60), s120: getBpm(120), s240: getBpm(240) };
