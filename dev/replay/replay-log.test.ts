@@ -186,7 +186,7 @@ describe('location faults', () => {
         expectBaseTrace(await replaySession(createTrace(), repeatedFixes, STOP));
     });
 
-    test.each([-600_000, -20_000, -5000, 1500, 3_600_000])(
+    test.each([-600_000, -20_000, -5000, -2000, -300, 1500, 3_600_000])(
         'accepts a receiver clock that is %d ms from the wall clock',
         async (skewMs) => {
             const trace = createTrace().map((fix) => ({
@@ -222,6 +222,17 @@ describe('heart rate faults', () => {
 
         expect(output).toMatchObject({ load: null, peakHr: null, dropouts: [] });
     });
+});
+
+test('a gallop after Stop interrupts the recovery', async () => {
+    const fixes = range(64, 200).map((second) =>
+        second < 150 ? createFix(second, 1008, 0) : createFix(second, 1008 + 16 * (second - 149)),
+    );
+
+    const output = await replaySession(createTrace(), fixes, createHeartRates(303), STOP);
+
+    expectBaseTrace(output);
+    expect(output.recoveryHr).toEqual({ s30: 195, s60: 180, s120: null, s240: null });
 });
 
 describe('clock faults', () => {
@@ -324,6 +335,29 @@ describe('a resting reading', () => {
         const output = await replayLines([...startLines, ...packets]);
 
         expect(output).toMatchObject({ isAccepted: true, rmssdMs: expect.closeTo(62.5, 1) });
+    });
+
+    test('does not pair the intervals on either side of a dropout', async () => {
+        const slowerPackets = range(18, 30).map((index) =>
+            createPacket(index * 6125, [0x10, 34, 0x00, 0x07, 0x40, 0x07, 0x00, 0x07, 0x40, 0x07]),
+        );
+
+        const output = await replayLines([
+            ...startLines,
+            ...packets.slice(0, 15),
+            ...slowerPackets,
+        ]);
+
+        expect(output.rmssdMs).toBe(62.5);
+    });
+
+    test('uses the intervals of packets that report 0 bpm', async () => {
+        const zeroPackets = packets.map((packet) => ({
+            ...packet,
+            payloadHex: `1000${packet.payloadHex.slice(4)}`,
+        }));
+
+        expect(await replayLines([...startLines, ...zeroPackets])).toMatchObject({ rmssdMs: 62.5 });
     });
 
     test('is rejected when the packets end early', async () => {

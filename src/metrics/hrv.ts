@@ -46,8 +46,15 @@ function rejectReading(rejectionReason: HrvRejectionReason): HrvResult {
     return { isAccepted: false, rmssdMs: null, rejectionReason };
 }
 
-/** RMSSD of a 3-minute resting reading, over adjacent pairs of normal R-R intervals. */
-export function analyzeHrv(intervalsMs: readonly number[]): HrvResult {
+/**
+ * RMSSD of a 3-minute resting reading, over adjacent pairs of normal R-R intervals.
+ *
+ * @param gapIndexes The intervals that follow lost beats, and so do not pair with their predecessor.
+ */
+export function analyzeHrv(
+    intervalsMs: readonly number[],
+    gapIndexes: readonly number[] = [],
+): HrvResult {
     const kinds = classifyBeats(intervalsMs);
     if (getArtefactRatio(kinds) > MAX_ARTEFACT_RATIO) {
         return rejectReading('artefacts');
@@ -56,7 +63,7 @@ export function analyzeHrv(intervalsMs: readonly number[]): HrvResult {
         return rejectReading('coverage');
     }
     const differencesMs = intervalsMs.flatMap((intervalMs, index) =>
-        kinds[index] === 'normal' && kinds[index - 1] === 'normal'
+        kinds[index] === 'normal' && kinds[index - 1] === 'normal' && !gapIndexes.includes(index)
             ? [intervalMs - intervalsMs[index - 1]]
             : [],
     );

@@ -19,8 +19,6 @@ import type { SessionHeader } from './types';
 
 /** A larger change of the wall clock against the monotonic clock is a step. */
 const WALL_CLOCK_TOLERANCE_MS = 1000;
-/** Fixes are kept for this long after Stop, so that the position at Stop can be interpolated. */
-const FIX_OVERRUN_MS = 1000;
 
 /** The data of one started session, in memory and in its journal. */
 export interface ActiveSession {
@@ -164,10 +162,8 @@ export function createActiveSession(
             }
         },
         addFixes(fixes) {
-            // A fix that was taken before Stop can arrive after it.
-            const locations = fixTimeline
-                .addBatch(fixes, getTimeMs(), clock.getWallTimeMs())
-                .filter((sample) => sample.timeMs <= (stopTimeMs ?? Infinity) + FIX_OVERRUN_MS);
+            // Fixes after Stop add no distance, but show an effort that interrupts the recovery.
+            const locations = fixTimeline.addBatch(fixes, getTimeMs(), clock.getWallTimeMs());
             if (locations.length > 0) {
                 lastSampleTimeMs = getTimeMs();
                 recordEvents({ locations });

@@ -118,7 +118,10 @@ export function createFixTimeline(initialOffsetMs: number): FixTimeline {
             const batch = { fixes, newestTimestampMs, impliedOffsetMs: newestTimestampMs - timeMs };
 
             const batchOffsetMs = findOffsetMs(batch, timeMs, wallTimeMs);
-            if (batchOffsetMs === undefined) {
+            // A receiver clock that is a few seconds behind dates only its first fixes before Start.
+            const isBehindSinceStart =
+                newestTimeMs < 0 && heldBatches.length > 0 && continuesBatches(batch, heldBatches);
+            if (batchOffsetMs === undefined || isBehindSinceStart) {
                 return holdBatch(batch, timeMs);
             }
             offsetMs = batchOffsetMs;

@@ -1,7 +1,9 @@
+import sum from 'lodash/sum';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { analyzeHrv, HRV_DURATION_MS } from '@/metrics/hrv';
-import { getValidBpm, type HeartRateMeasurement } from '@/sensors/gatt/heart-rate-measurement';
+import { DROPOUT_TIMEOUT_MS } from '@/sensors/dropout-tracker';
+import type { HeartRateMeasurement } from '@/sensors/gatt/heart-rate-measurement';
 import type { SensorManager } from '@/sensors/sensor-manager';
 import type { PairedSensor } from '@/sensors/types';
 import type { Services } from '@/services';
@@ -42,6 +44,8 @@ export function createHrvCapture(
     const store = createStore<HrvCaptureState>(() => ({ ...READY_STATE, ...NO_GIRTH_READING }));
     const girthMonitor = createGirthMonitor(clock);
     let startTimeMs = 0;
+    let lastBeatTimeMs = 0;
+    let gapIndexes: number[] = [];
     let releaseScreen: Unsubscribe | null = null;
 
     function allowScreenSleep(): void {
@@ -61,7 +65,7 @@ export function createHrvCapture(
                 ...reading,
                 phase: 'finished',
                 elapsedS: HRV_DURATION_MS / 1000,
-                result: analyzeHrv(intervalsMs),
+                result: analyzeHrv(intervalsMs, gapIndexes),
             });
         } else {
             store.setState({
@@ -73,9 +77,23 @@ export function createHrvCapture(
         }
     }
 
+    /** Beats were lost when `newIntervalsMs` does not account for the time since the last beat. */
+    function detectGap(newIntervalsMs: number[]): void {
+        const timeMs = clock.getMonotonicTimeMs();
+        if (timeMs - lastBeatTimeMs - sum(newIntervalsMs) > DROPOUT_TIMEOUT_MS) {
+            gapIndexes.push(store.getState().intervalsMs.length);
+        }
+        lastBeatTimeMs = timeMs;
+    }
+
     function handleMeasurement(measurement: HeartRateMeasurement): void {
         girthMonitor.addMeasurement(measurement);
-        updateState(getValidBpm(measurement) === null ? [] : measurement.rrIntervalsMs);
+        // The intervals count at 0 bpm too: a resting horse can be below the sensor's range.
+        const newIntervalsMs = measurement.hasContact === false ? [] : measurement.rrIntervalsMs;
+        if (newIntervalsMs.length > 0) {
+            detectGap(newIntervalsMs);
+        }
+        updateState(newIntervalsMs);
     }
 
     const releaseSensor = sensorManager.connect(girth, { onHeartRate: handleMeasurement });
@@ -85,6 +103,7 @@ export function createHrvCapture(
         store,
         start() {
             startTimeMs = clock.getMonotonicTimeMs();
+            gapIndexes = [];
             releaseScreen ??= lifecycle.keepAwake();
             store.setState({ ...READY_STATE, phase: 'capturing' });
         },
