@@ -84,6 +84,7 @@ export const history = {
             readings_other: 'Latest of {{count}} readings',
         },
         change: '{{change}} in {{count}} days',
+        elevated: 'Latest is over 10%',
         level: 'No clear change',
         insufficient: 'Too early to tell',
         judgement: { better: 'Better', worse: 'Worse' },

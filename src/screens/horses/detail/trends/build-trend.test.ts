@@ -128,6 +128,15 @@ describe('the verdict', () => {
         expect(getTrend(sessions).verdict).toBe('level');
     });
 
+    test.each([[[3, 3, 3, 19]], [[18, 18, 18, 18]], [[24, 20, 16, 12]]])(
+        'does not reassure about the symmetry indexes %j',
+        (indexes) => {
+            const sessions = buildWeeklyGallops(indexes, (symmetryIndex) => ({ symmetryIndex }));
+
+            expect(getTrend(sessions, { metric: 'symmetry' }).verdict).toBe('elevated');
+        },
+    );
+
     test('is withheld for three gallops, which still get a line', () => {
         const trend = getTrend(buildWeeklyGallops([15, 16, 17], (topSpeedMs) => ({ topSpeedMs })));
 

@@ -6,6 +6,7 @@ import { HEADLINE_DISTANCE_M } from '@/metrics/constants';
 import { addDays, DAYS_PER_WEEK, getDayNumber } from '@/metrics/dates';
 import { isFastGallop } from '@/metrics/gallops';
 import { assessTrend } from '@/metrics/report/assess-trend';
+import { CONSECUTIVE_SESSION_THRESHOLD_PERCENT } from '@/metrics/strides/symmetry-flag';
 import { findTimedDistance } from '@/metrics/timed-distances';
 import {
     fitTrendLine,
@@ -66,7 +67,7 @@ export interface Trend {
     entries: TrendEntry[];
     line: TrendLine | null;
     /** `level` is a change within the noise; `neutral` is a clear change of a neutral metric. */
-    verdict: Judgement | 'level' | 'insufficient';
+    verdict: Judgement | 'level' | 'insufficient' | 'elevated';
 }
 
 export function getStartDate({ today, dayCount }: Pick<TrendQuery, 'today' | 'dayCount'>): string {
@@ -155,20 +156,24 @@ function listEntries(history: TrendHistory, query: TrendQuery): TrendEntry[] {
     });
 }
 
-export function buildTrend(history: TrendHistory, query: TrendQuery): Trend {
-    const entries = listEntries(history, query);
-    const fittedEntries = entries.filter(
+function fitEntries(entries: TrendEntry[], metric: TrendMetric): Omit<Trend, 'entries'> {
+    const points = entries.filter(
         ({ caveat }) => caveat !== 'estimated' && caveat !== 'partialWeek',
     );
-    const { verdict, line } = assessTrend(fittedEntries, FIGURE_MEANINGS[query.metric].minChange);
-    if (line === null) {
-        return { entries, line: fitTrendLine(fittedEntries), verdict: 'insufficient' };
-    }
-    return {
-        entries,
-        line,
-        verdict: verdict === 'level' ? verdict : judgeChange(query.metric, line.change),
-    };
+    const { verdict, line } = assessTrend(points, FIGURE_MEANINGS[metric].minChange);
+    if (line === null) return { line: fitTrendLine(points), verdict: 'insufficient' };
+    return { line, verdict: verdict === 'level' ? verdict : judgeChange(metric, line.change) };
+}
+
+export function buildTrend(history: TrendHistory, query: TrendQuery): Trend {
+    const entries = listEntries(history, query);
+    const { line, verdict } = fitEntries(entries, query.metric);
+    // A sudden or constant asymmetry has no clear slope, and must not read as reassuring.
+    const isElevated =
+        query.metric === 'symmetry' &&
+        verdict !== 'worse' &&
+        (entries.at(-1)?.value ?? 0) > CONSECUTIVE_SESSION_THRESHOLD_PERCENT;
+    return { entries, line, verdict: isElevated ? 'elevated' : verdict };
 }
 
 /** The distinct surfaces that `sessions` were worked on. */

@@ -61,6 +61,7 @@ interface TrendProps {
 function ChangeBadge({ trend, figureFormat }: Omit<TrendProps, 'query'>): ReactElement {
     const { t } = useTranslation('history');
     const { line, verdict } = trend;
+    if (verdict === 'elevated') return <Badge tone="warning" label={t('trends.elevated')} />;
     if (line === null || verdict === 'insufficient')
         return <Badge label={t('trends.insufficient')} />;
     if (verdict === 'level') return <Badge label={t('trends.level')} />;
