@@ -10,8 +10,8 @@ const FILTER_RADIUS_FRACTION = 0.1;
 /** The peak is taken from these points, which follow the ringing of the hoof impact. */
 const FIRST_PEAK_POINT = 5;
 const LAST_PEAK_POINT = 12;
-/** An axis within this fraction of the range has clipped. */
-const CLIPPING_FRACTION = 0.99;
+/** An axis at this fraction of the range has clipped: calibration moves the limit by a few percent. */
+const CLIPPING_FRACTION = 0.95;
 
 /** Running sums of the stance's acceleration, so that each average takes one subtraction. */
 const sumsX = new Float64Array(SIGNAL_CAPACITY);

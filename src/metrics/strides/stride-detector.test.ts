@@ -142,6 +142,17 @@ test('marks a stride whose mid-stance load clips as saturated', () => {
     expect(new Set(strides.map((stride) => stride.isSaturated))).toEqual(new Set([true]));
 });
 
+test('marks a stride as saturated when the sensor clips just below its nominal range', () => {
+    const sampleLimb = createLimb({ gait: { ...GALLOP, loadG: 10 } });
+
+    const strides = detect((timeMs) => {
+        const { rate, accelerationG } = sampleLimb(timeMs);
+        return { rate, accelerationG: Math.min(accelerationG, 7.8) };
+    });
+
+    expect(new Set(strides.map((stride) => stride.isSaturated))).toEqual(new Set([true]));
+});
+
 test('describes the load as 16 percentages of the peak', () => {
     const [{ loadCurve }] = detect(createLimb({ impactG: 0 }));
 
