@@ -1,6 +1,6 @@
-import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
 
+import { sortByTime } from '@/metrics/time-series';
 import {
     type HeartRateSample,
     type Limb,
@@ -10,7 +10,7 @@ import {
     type StrideEvent,
 } from '@/metrics/types';
 
-import type { EncodedRecording, Schemas } from './types';
+import type { EncodedRecording, EncodedSessionDetails, Schemas, SessionDetails } from './types';
 
 const COORDINATE_SCALE = 1e7;
 const SPEED_SCALE = 100;
@@ -39,17 +39,15 @@ export function encodeRecording(recording: Recording): EncodedRecording {
         })),
         samples: {
             locations: {
-                timeMs: encodeColumn(locations, (fix) => fix.timeMs),
-                latE7: encodeColumn(locations, (fix) => fix.lat * COORDINATE_SCALE),
-                lonE7: encodeColumn(locations, (fix) => fix.lon * COORDINATE_SCALE),
-                speedMsE2: encodeColumn(locations, ({ speedMs }) =>
-                    speedMs !== null && speedMs >= 0 ? speedMs * SPEED_SCALE : MISSING_SPEED,
-                ),
-                accuracyME1: encodeColumn(locations, (fix) => fix.accuracyM * ACCURACY_SCALE),
+                timeMs: encodeColumn(locations, 'timeMs'),
+                latE7: encodeColumn(locations, 'lat', COORDINATE_SCALE),
+                lonE7: encodeColumn(locations, 'lon', COORDINATE_SCALE),
+                speedMsE2: encodeColumn(locations.map(scaleSpeed), 'speedMsE2'),
+                accuracyME1: encodeColumn(locations, 'accuracyM', ACCURACY_SCALE),
             },
             heartRates: {
-                timeMs: encodeColumn(heartRates, (sample) => sample.timeMs),
-                bpm: encodeColumn(heartRates, (sample) => sample.bpm),
+                timeMs: encodeColumn(heartRates, 'timeMs'),
+                bpm: encodeColumn(heartRates, 'bpm'),
             },
         },
         strideEvents: LIMBS.map((limb) => encodeStrides(limb, recording.strides)).filter(
@@ -65,24 +63,33 @@ export function decodeRecording(encoded: EncodedRecording): Recording {
         dropouts: encoded.dropouts,
         locations: decodeLocations(encoded.samples.locations),
         heartRates: decodeHeartRates(encoded.samples.heartRates),
-        strides: sortBy(encoded.strideEvents.flatMap(decodeStrides), (stride) => stride.timeMs),
+        strides: sortByTime(encoded.strideEvents.flatMap(decodeStrides)),
     };
+}
+
+export function decodeDetails(details: EncodedSessionDetails | null): SessionDetails | null {
+    return details && { breakdown: details.breakdown, recording: decodeRecording(details) };
 }
 
 function hasValidCoordinate({ lat, lon }: LocationSample): boolean {
     return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
 
+function scaleSpeed({ speedMs }: LocationSample): { speedMsE2: number } {
+    return { speedMsE2: speedMs !== null && speedMs >= 0 ? speedMs * SPEED_SCALE : MISSING_SPEED };
+}
+
 function encodeStrides(limb: Limb, allStrides: StrideEvent[]): Schemas['StrideColumns'] {
     const strides = allStrides.filter((stride) => stride.limb === limb).slice(0, MAX_ROW_COUNT);
+    const loadCurves = strides.map((stride) => stride.loadCurve);
     return {
         limb,
-        timeMs: encodeColumn(strides, (stride) => stride.timeMs),
-        contactMsE1: encodeColumn(strides, (stride) => stride.contactMs * CONTACT_SCALE),
-        peakLoadGE2: encodeColumn(strides, (stride) => stride.peakLoadG * PEAK_LOAD_SCALE),
-        isSaturated: encodeColumn(strides, (stride) => Number(stride.isSaturated)),
+        timeMs: encodeColumn(strides, 'timeMs'),
+        contactMsE1: encodeColumn(strides, 'contactMs', CONTACT_SCALE),
+        peakLoadGE2: encodeColumn(strides, 'peakLoadG', PEAK_LOAD_SCALE),
+        isSaturated: encodeColumn(strides, 'isSaturated'),
         loadCurve: times(LOAD_CURVE_POINT_COUNT, (pointIndex) =>
-            encodeColumn(strides, (stride) => stride.loadCurve[pointIndex]),
+            encodeColumn(loadCurves, pointIndex),
         ),
     };
 }
@@ -131,12 +138,17 @@ function transposeColumns(columns: number[][]): number[][] {
     });
 }
 
-function encodeColumn<Row>(rows: Row[], getValue: (row: Row) => number): number[] {
+/** Takes a key rather than a callback, because a call per value is costly without a JIT. */
+function encodeColumn<Key extends string | number>(
+    rows: Record<Key, number | boolean>[],
+    key: Key,
+    scale = 1,
+): number[] {
     const deltas = new Array<number>(rows.length);
     let previousValue = 0;
     for (let index = 0; index < rows.length; index += 1) {
-        const rawValue = getValue(rows[index]);
-        // Most values are small integers already, and a call is costly without a JIT.
+        const rawValue = +rows[index][key] * scale;
+        // Most values are small integers already.
         const value = (rawValue | 0) === rawValue ? rawValue : toInteger(rawValue);
         deltas[index] = value - previousValue;
         previousValue = value;

@@ -17,6 +17,8 @@ export async function uploadSession(
     body: Schemas['SessionCreate'],
     isForeground: () => boolean = () => false,
 ): Promise<Session> {
+    // The Summary of a session that has just finished loads first.
+    await yieldIf(isForeground());
     const bytes = await compressText(JSON.stringify(body), isForeground);
     return unwrapResponse(
         api.POST('/sessions', {
@@ -29,6 +31,12 @@ export async function uploadSession(
     );
 }
 
+async function yieldIf(shouldYield: boolean): Promise<void> {
+    if (shouldYield) {
+        await new Promise((resolve) => setTimeout(resolve, 0));
+    }
+}
+
 async function compressText(text: string, shouldYield: () => boolean): Promise<Uint8Array> {
     const input = strToU8(text);
     const outputChunks: Uint8Array[] = [];
@@ -37,9 +45,7 @@ async function compressText(text: string, shouldYield: () => boolean): Promise<U
     );
 
     for (let start = 0; start < input.length; start += CHUNK_BYTE_COUNT) {
-        if (start > 0 && shouldYield()) {
-            await new Promise((resolve) => setTimeout(resolve, 0));
-        }
+        await yieldIf(start > 0 && shouldYield());
         const end = start + CHUNK_BYTE_COUNT;
         gzip.push(input.subarray(start, end), end >= input.length);
     }

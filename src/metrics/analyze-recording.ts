@@ -14,7 +14,7 @@ import { createHeartRateSeries, type HeartRateSeries } from './heart-rate-series
 import { measureLoad } from './load';
 import { findRecoveryOrigin, measureRecovery } from './recovery';
 import { roundTo } from './rounding';
-import { getCountedRange } from './samples';
+import { getCountedRange, getRecordingTrace } from './samples';
 import { getSectionals } from './sectionals';
 import { getFastWorkDistanceM, getSustainedSpeedMs, getTopSpeedMs } from './speed';
 import { assessSymmetry, createStrideRateLookup, getStrideLengthM } from './strides';
@@ -129,7 +129,7 @@ function getTraceMetrics(trace: Trace): Partial<SessionMetrics> {
 /** Computes every figure of a session. With a trim, times stay on the recording's timeline. */
 export function analyzeRecording(recording: Recording, options: AnalysisOptions): SessionAnalysis {
     const range = getCountedRange(recording, options.trim);
-    const trace = buildTrace(recording.locations, range);
+    const trace = getRecordingTrace(recording, range);
     const effortRanges = detectEffortRanges(trace);
     const efforts = effortRanges.map((effort) => measureEffort(trace, effort, options.finishLine));
     const fastestEffort = maxBy(efforts, (effort) => effort.topSpeedMs) ?? null;

@@ -1,9 +1,11 @@
+import isEqual from 'lodash/isEqual';
+
 import { MAX_HEART_RATE_INTERVAL_MS, RECOVERY_DURATION_MS } from './constants';
 import { roundTo } from './rounding';
 import { createStrideRateLookup, getStrideLengthM } from './strides';
 import { findNearest, sortByTime } from './time-series';
 import { buildTrace } from './trace/build-trace';
-import { getPointAtTime } from './trace/trace';
+import { getPointAtTime, type Trace } from './trace/trace';
 import type { Recording, Sample, TimeRange } from './types';
 
 const SAMPLE_INTERVAL_MS = 1000;
@@ -14,13 +16,27 @@ export function getCountedRange(recording: Recording, trim: TimeRange | null): T
     return { startTimeMs: Math.min(Math.max(trim?.startTimeMs ?? 0, 0), endTimeMs), endTimeMs };
 }
 
+/** The analysis and the samples of a recording need the same trace, which is costly to build. */
+const latestTraces = new WeakMap<Recording, { range: TimeRange; trace: Trace }>();
+
+/** The trace of `recording` within `range`. `recording` must not change between calls. */
+export function getRecordingTrace(recording: Recording, range: TimeRange): Trace {
+    const latest = latestTraces.get(recording);
+    if (latest && isEqual(latest.range, range)) {
+        return latest.trace;
+    }
+    const trace = buildTrace(recording.locations, range);
+    latestTraces.set(recording, { range, trace });
+    return trace;
+}
+
 /**
  * One sample a second, from the start of the counted range to the end of recovery. Times stay on
  * the recording's timeline; distance counts from the start of the range.
  */
 export function buildSamples(recording: Recording, trim: TimeRange | null): Sample[] {
     const range = getCountedRange(recording, trim);
-    const trace = buildTrace(recording.locations, range);
+    const trace = getRecordingTrace(recording, range);
     const heartRates = sortByTime(recording.heartRates);
     const getStrideRateHz = createStrideRateLookup(recording.strides);
     const recoveryEndMs = Math.min(

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
+import sortedIndex from 'lodash/sortedIndex';
 
 import type { KeyValueStore } from '@/services/storage/types';
 
@@ -53,11 +54,12 @@ export function createHistoryCollection<Item extends HorseRecord>(
 ): HistoryCollection<Item> {
     const { getPartitionStore, getIndexStore } = options;
     const cachedPartitions = new Map<string, Item[]>();
-    let cachedMonths: Map<string, Set<string>> | null = null;
+    const cachedMonths = new Map<string, Set<string>>();
+    let initialKeys: string[] | null = null;
 
     function getMonthSet(horseId: string): Set<string> {
-        cachedMonths ??= readMonthsByHorse(getPartitionStore());
-        const months = cachedMonths.get(horseId) ?? new Set();
+        initialKeys ??= getPartitionStore().getKeys().sort();
+        const months = cachedMonths.get(horseId) ?? new Set(findMonths(initialKeys, horseId));
         cachedMonths.set(horseId, months);
         return months;
     }
@@ -144,11 +146,10 @@ export function createHistoryCollection<Item extends HorseRecord>(
     };
 }
 
-function readMonthsByHorse(partitionStore: KeyValueStore): Map<string, Set<string>> {
-    const monthsByHorse = new Map<string, Set<string>>();
-    for (const key of partitionStore.getKeys()) {
-        const [horseId, month] = key.split(KEY_SEPARATOR);
-        monthsByHorse.set(horseId, (monthsByHorse.get(horseId) ?? new Set<string>()).add(month));
-    }
-    return monthsByHorse;
+/** Finds the horse's months by binary search, which reads no other horse's keys. */
+function findMonths(sortedKeys: string[], horseId: string): string[] {
+    const prefix = getPartitionKey(horseId, '');
+    return sortedKeys
+        .slice(sortedIndex(sortedKeys, prefix), sortedIndex(sortedKeys, `${prefix}\uffff`))
+        .map((key) => key.slice(prefix.length));
 }

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 
-import type { EncodedSessionDetails } from '@/api/types';
+import { decodeDetails, encodeRecording } from '@/api/session-codec';
+import type { EncodedSessionDetails, SessionDetails } from '@/api/types';
 import type { KeyValueStore } from '@/services/storage/types';
 import { readJson, writeJson } from '@/storage/json';
 
@@ -24,8 +25,9 @@ export interface Outbox {
     put(entry: OutboxEntry): void;
     remove(entry: OutboxEntry): void;
     /** A recording is stored beside its entry, so that listing the outbox does not parse it. */
-    putDetails(sessionId: string, details: EncodedSessionDetails): void;
+    putDetails(sessionId: string, details: SessionDetails): void;
     getDetails(sessionId: string): EncodedSessionDetails | null;
+    getDecodedDetails(sessionId: string): SessionDetails | null;
     removeDetails(sessionId: string): void;
 }
 
@@ -38,6 +40,8 @@ export function openOutbox(store: KeyValueStore, onChange: () => void): Outbox {
         entriesByKey.set(key, readJson(store, key) as OutboxEntry);
     }
     let entries = sortBy([...entriesByKey.values()], 'sequence');
+    /** The Summary opens right after `putDetails`, and need not decode what was just encoded. */
+    let latestDetails: { sessionId: string; details: SessionDetails } | null = null;
     removeOrphanedDetails(store, entries);
 
     function publishEntries(): void {
@@ -57,6 +61,10 @@ export function openOutbox(store: KeyValueStore, onChange: () => void): Outbox {
         id: string,
     ): OutboxEntry<Name> | null {
         return (entriesByKey.get(getEntryKey(resource, id)) as OutboxEntry<Name>) ?? null;
+    }
+
+    function getDetails(sessionId: string): EncodedSessionDetails | null {
+        return readJson(store, getDetailsKey(sessionId));
     }
 
     function createEntry(resource: WritableResource, recordId: string): OutboxEntry {
@@ -100,9 +108,22 @@ export function openOutbox(store: KeyValueStore, onChange: () => void): Outbox {
             entriesByKey.delete(key);
             publishEntries();
         },
-        putDetails: (sessionId, details) => writeJson(store, getDetailsKey(sessionId), details),
-        getDetails: (sessionId) => readJson(store, getDetailsKey(sessionId)),
-        removeDetails: (sessionId) => store.remove(getDetailsKey(sessionId)),
+        putDetails(sessionId, details) {
+            const encoded = { ...encodeRecording(details.recording), breakdown: details.breakdown };
+            writeJson(store, getDetailsKey(sessionId), encoded);
+            latestDetails = { sessionId, details };
+        },
+        getDetails,
+        getDecodedDetails: (sessionId) =>
+            latestDetails?.sessionId === sessionId
+                ? latestDetails.details
+                : decodeDetails(getDetails(sessionId)),
+        removeDetails(sessionId) {
+            store.remove(getDetailsKey(sessionId));
+            if (latestDetails?.sessionId === sessionId) {
+                latestDetails = null;
+            }
+        },
     };
 }
 

@@ -1,5 +1,5 @@
 import { type ApiClient, unwrapResponse } from '@/api/client';
-import { decodeRecording } from '@/api/session-codec';
+import { decodeDetails } from '@/api/session-codec';
 import type { EncodedSessionDetails, SessionDetails } from '@/api/types';
 
 import type { Repository } from './repository';
@@ -25,13 +25,13 @@ export async function loadSessionDetails(
 
     const serverSession = getServerRecords().histories.sessions.get(sessionId);
     const details =
-        (serverSession && getServerRecords().details.get(serverSession)) ??
-        outbox.getDetails(sessionId) ??
-        (await downloadDetails(source, sessionId));
+        decodeDetails(serverSession && getServerRecords().details.get(serverSession)) ??
+        outbox.getDecodedDetails(sessionId) ??
+        decodeDetails(await downloadDetails(source, sessionId));
     return (
         details && {
             breakdown: outbox.find('sessions', sessionId)?.changes?.breakdown ?? details.breakdown,
-            recording: decodeRecording(details),
+            recording: details.recording,
         }
     );
 }

@@ -1,4 +1,3 @@
-import { encodeRecording } from '@/api/session-codec';
 import type { Session, WorkType } from '@/api/types';
 import type { SessionMetrics } from '@/metrics/types';
 import type { FinishedSession, SessionOutbox } from '@/recording/types';
@@ -20,10 +19,7 @@ export function createSessionOutbox(stables: Pick<StableManager, 'getContext'>):
                 return;
             }
             // The entry is the commit point: details without an entry are ignored.
-            repository.outbox.putDetails(id, {
-                ...encodeRecording(recording),
-                breakdown: analysis.breakdown,
-            });
+            repository.outbox.putDetails(id, { recording, breakdown: analysis.breakdown });
             repository.outbox.enqueueCreation('sessions', createLocalSession(finished));
             syncEngine.requestSync();
         },

@@ -26,6 +26,8 @@ const GAIT_PATTERNS: GaitPattern[] = [
     { gait: 'gallop', lead: 'right', periodMs: 440, phases: [0.32, 0.5, 0, 0.16] },
 ];
 
+const LOG_PERIODS = GAIT_PATTERNS.map(({ periodMs }) => Math.log(periodMs));
+
 /** Variance of a limb's phase within one gait. */
 const PHASE_VARIANCE = 0.06 ** 2;
 /** Variance of the logarithm of the stride period within one gait. */
@@ -59,8 +61,10 @@ function getPhaseDistance({ phases }: GaitPattern, periodMs: number, footfalls: 
 export function classifyGait(periodMs: number, footfalls: Footfalls): GaitClassification | null {
     let nearest: GaitPattern | null = null;
     let nearestDistance = MAX_PATTERN_DISTANCE;
-    for (const pattern of GAIT_PATTERNS) {
-        const periodError = Math.log(periodMs / pattern.periodMs);
+    const logPeriod = Math.log(periodMs);
+    for (let index = 0; index < GAIT_PATTERNS.length; index++) {
+        const pattern = GAIT_PATTERNS[index];
+        const periodError = logPeriod - LOG_PERIODS[index];
         const periodDistance = (periodError * periodError) / LOG_PERIOD_VARIANCE;
         if (periodDistance >= nearestDistance) continue;
         const distance = periodDistance + getPhaseDistance(pattern, periodMs, footfalls);
