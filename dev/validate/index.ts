@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import type { Check } from './check';
@@ -54,8 +54,10 @@ function runDataSet(dataSet: DataSet, directory: string): Check[] {
 }
 
 /** Returns the exit code: 1 for a missed criterion, 2 for a wrong argument. */
-async function runValidation(root: string | undefined): Promise<number> {
-    if (!root || !existsSync(root)) {
+async function runValidation(directoryArgument: string | undefined): Promise<number> {
+    // npm runs scripts in the repository root, and keeps the caller's directory in INIT_CWD.
+    const root = directoryArgument && path.resolve(process.env.INIT_CWD ?? '.', directoryArgument);
+    if (!root || !statSync(root, { throwIfNoEntry: false })?.isDirectory()) {
         console.error('Usage: npm run validate -- DIRECTORY (an existing directory of data sets)');
         return 2;
     }

@@ -11,7 +11,7 @@ import { type Check, createObservation } from './check';
 import { simulatePhoneFixes } from './phone-noise';
 import { parseRaceFile, type Runner } from './race-file';
 
-const SEEDS_PER_RUNNER = 10;
+const SEEDS_PER_RUNNER = 30;
 const MAX_SECTIONAL_ERROR_S = 0.2;
 const MIN_ACCURATE_SECTIONAL_RATIO = 0.95;
 const MAX_MEDIAN_FINISH_ERROR_M = 30;
@@ -26,14 +26,8 @@ interface Reference {
     postDistanceM: number | null;
 }
 
-interface SectionalError {
-    errorS: number;
-    /** The sectional ends before the post, or before a non-finisher was pulled up. */
-    isInRace: boolean;
-}
-
 interface ReplayErrors {
-    sectionals: SectionalError[];
+    sectionalsS: number[];
     topSpeedMs: number | null;
     finishM: number | null;
 }
@@ -73,39 +67,29 @@ function replayRunner(runner: Runner, reference: Reference, seed: number): Repla
     );
     const finishDistanceM = reference.getDistanceM(breakdown.efforts.at(-1)?.finishTimeMs ?? 0);
     const { postDistanceM } = reference;
-    const sectionals = breakdown.sectionals
+    const sectionalsS = breakdown.sectionals
         .filter(({ distanceM }) => distanceM <= reference.getDistanceM(stopTimeMs))
         .map(({ distanceM, rawS }) => {
             const startTimeMs = reference.getTimeMs(distanceM - SECTIONAL_LENGTH_M.metric);
-            const errorS = Math.abs(rawS - (reference.getTimeMs(distanceM) - startTimeMs) / 1000);
-            return { errorS, isInRace: distanceM <= (postDistanceM ?? finishDistanceM) };
+            return Math.abs(rawS - (reference.getTimeMs(distanceM) - startTimeMs) / 1000);
         });
     return {
-        sectionals,
+        sectionalsS,
         topSpeedMs: metrics.topSpeedMs === null ? null : metrics.topSpeedMs - reference.topSpeedMs,
         finishM: postDistanceM === null ? null : Math.abs(finishDistanceM - postDistanceM),
     };
 }
 
-function getAccurateRatio(errors: SectionalError[]): number {
-    return errors.filter(({ errorS }) => errorS <= MAX_SECTIONAL_ERROR_S).length / errors.length;
-}
-
-function formatAccuracy(errors: SectionalError[]): string {
-    return `${(getAccurateRatio(errors) * 100).toFixed(1)}% of ${errors.length}`;
-}
-
-function checkSectionals(errors: SectionalError[]): Check[] {
-    const raceErrors = errors.filter(({ isInRace }) => isInRace);
-    const errorsS = raceErrors.map(({ errorS }) => errorS);
+function checkSectionals(errorsS: number[]): Check[] {
+    const accurateCount = errorsS.filter((errorS) => errorS <= MAX_SECTIONAL_ERROR_S).length;
+    const accurateRatio = accurateCount / errorsS.length;
     return [
         {
-            name: `Sectionals to the post within ${MAX_SECTIONAL_ERROR_S} s`,
-            measured: formatAccuracy(raceErrors),
+            name: `Sectionals within ${MAX_SECTIONAL_ERROR_S} s`,
+            measured: `${(accurateRatio * 100).toFixed(1)}% of ${errorsS.length}`,
             target: `>= ${MIN_ACCURATE_SECTIONAL_RATIO * 100}%`,
-            isPassed: getAccurateRatio(raceErrors) >= MIN_ACCURATE_SECTIONAL_RATIO,
+            isPassed: accurateRatio >= MIN_ACCURATE_SECTIONAL_RATIO,
         },
-        createObservation('The same, with the pull-up after the post', formatAccuracy(errors)),
         createObservation(
             'Sectional error: mean, 95th percentile',
             `${mean(errorsS).toFixed(2)} s, ${quantile(errorsS, 0.95).toFixed(2)} s`,
@@ -144,7 +128,7 @@ export function validateRaces(directory: string): Check[] {
     const topSpeedErrorMs = mean(replays.flatMap(({ topSpeedMs }) => topSpeedMs ?? []));
     return [
         createObservation('Runners x noise seeds', `${runners.length} x ${SEEDS_PER_RUNNER}`),
-        ...checkSectionals(replays.flatMap(({ sectionals }) => sectionals)),
+        ...checkSectionals(replays.flatMap(({ sectionalsS }) => sectionalsS)),
         checkFinishes(replays.flatMap(({ finishM }) => finishM ?? [])),
         createObservation('Top speed error: mean', `${topSpeedErrorMs.toFixed(2)} m/s`),
     ];
