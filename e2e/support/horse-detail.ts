@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { addRecordedSession } from '@dev/seed/builders';
+import { addRecordedSession, createSmallStable } from '@dev/seed/builders';
 
 import type { Phone } from './phone';
 
@@ -31,4 +31,14 @@ export function getRow(page: Page, name: string | RegExp): Locator {
 export async function waitForSharedFile(phone: Phone) {
     await expect.poll(async () => (await phone.getOutputLog()).sharedFiles).toHaveLength(1);
     return (await phone.getOutputLog()).sharedFiles[0];
+}
+
+/** 14 m/s is 50.4 km/h, and 600 m in 42.9 s; 16 m/s is 57.6 km/h, and 600 m in 37.5 s. */
+export const SLOW = { speedMs: 14, daysAgo: 8 };
+export const FAST = { speedMs: 16, daysAgo: 1 };
+
+export async function createWorkedStable(apiUrl, options = {}) {
+    const stable = await createSmallStable(apiUrl, options);
+    await Promise.all([addGallop(stable, SLOW), addGallop(stable, FAST)]);
+    return stable;
 }

@@ -122,6 +122,7 @@ export const history = {
         difference: 'Change',
         work: 'The work',
         closingTimes: 'Closing times',
+        unit: { v200: '{{unit}} at 200 bpm', strideLength: '{{unit}} at {{speed}}' },
         effortDistance: 'Distance',
         peakHr: 'Peak',
         heartRateAfter: 'After {{time}}',

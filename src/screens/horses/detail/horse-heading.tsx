@@ -40,7 +40,7 @@ function ReadinessButton({ horse, status }: ReadinessButtonProps): ReactElement 
             })}
             onPress={() => router.push(`/horses/${horse.id}/readiness`)}
         >
-            <VStack align="center">
+            <VStack gap={1} align="center">
                 <ScoreRing score={score} label={t('horses:card.readiness')} />
                 <Text variant="caption" color="textMuted">
                     {t(isEstimate ? 'horses:card.estimate' : 'horses:card.readiness')}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { RowList, Text, VStack } from '@/components';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts, MISSING_VALUE } from '@/locale';
+import { REFERENCE_SPEED_MS } from '@/metrics/fitness';
 
 import { createFigureFormat } from '../figure-format';
 import { CaveatNotes } from '../figure-parts';
@@ -26,11 +27,9 @@ const styles = StyleSheet.create((theme) => ({
 
 function TableRow({ row }: { row: ComparisonRow }): ReactElement {
     const { t } = useTranslation('history');
+    const format = useFormat();
     const { label, kind, figures, judgement } = row;
-    const { unit, measureValue, formatValue, formatDifference } = createFigureFormat(
-        kind,
-        useFormat(),
-    );
+    const { unit, measureValue, formatValue, formatDifference } = createFigureFormat(kind, format);
     const [first, second] = figures;
     const difference =
         first && second ? formatDifference(first.value, second.value) : MISSING_VALUE;
@@ -53,12 +52,15 @@ function TableRow({ row }: { row: ComparisonRow }): ReactElement {
             style={styles.row}
         >
             <View style={styles.label}>
-                <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                    {label}
-                </Text>
+                <Text variant="labelNarrow">{label}</Text>
                 {unit !== undefined && kind !== 'closingTime' && (
                     <Text variant="caption" color="textMuted">
-                        {unit}
+                        {kind === 'v200' || kind === 'strideLength'
+                            ? t(`compare.unit.${kind}`, {
+                                  unit,
+                                  speed: format.formatSpeed(REFERENCE_SPEED_MS),
+                              })
+                            : unit}
                     </Text>
                 )}
             </View>

@@ -82,7 +82,7 @@ function getFigures(
     return mapPair(sessions, ({ metrics }) => createFigure(getValue(metrics)));
 }
 
-/** The distance that names the work, rounded as in `describeWork`. */
+/** The distance of the fastest effort, or else of the session, to the nearest 10 m. */
 function getWorkDistanceM({ fastestEffortDistanceM, distanceM }: SessionMetrics): number | null {
     const workDistanceM = fastestEffortDistanceM ?? distanceM;
     return workDistanceM === null ? null : round(workDistanceM, -1);

@@ -92,6 +92,7 @@ export function TrendsTab({ horse }: { horse: Horse }): ReactElement {
             ) : (
                 <Card>
                     <EmptyState
+                        icon={ChartLine}
                         title={t('trends.emptyTitle')}
                         message={about}
                         secondaryAction={dayCount < MAX_DAY_COUNT ? showYearAction : undefined}
