@@ -185,7 +185,7 @@ test.describe('trainer', () => {
         await expect(page.getByText('Show owners the progress')).toBeVisible();
         await startSync(ownerPhone);
 
-        await expect(ownerPhone.page.getByText('This report isn’t available')).toBeVisible();
+        await expect(ownerPhone.page.getByText('This report is not available')).toBeVisible();
     });
 });
 

@@ -3,6 +3,7 @@
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 
+import { isFastGallop } from '../gallops';
 import { getComparableRecoveryScore } from '../recovery';
 import { roundTo } from '../rounding';
 import { getSymmetryFlag } from '../strides';
@@ -17,8 +18,6 @@ import type {
     SymmetrySection,
 } from './types';
 
-/** Less fast work than this is not a test of speed. */
-const MIN_FAST_WORK_DISTANCE_M = 200;
 /** About 1 km/h. */
 const MIN_SPEED_CHANGE_MS = 0.3;
 const MIN_RECOVERY_SCORE_CHANGE = 2;
@@ -39,12 +38,9 @@ function roundPoint({ date, value }: TrendPoint): TrendPoint {
     return { date, value: roundTo(value, 2) };
 }
 
-/** Compares only fast gallops, and only those on the surface that has the most of them. */
+/** Compares fast gallops on the surface that has the most of them, and no trial or race. */
 export function buildSpeedSection(sessions: readonly ReportSession[]): SpeedSection {
-    const gallops = sessions.filter(
-        ({ workType, metrics }) =>
-            workType === 'gallop' && (metrics.fastWorkDistanceM ?? 0) >= MIN_FAST_WORK_DISTANCE_M,
-    );
+    const gallops = sessions.filter((item) => item.workType === 'gallop' && isFastGallop(item));
     const comparable = maxBy(Object.values(groupBy(gallops, 'surface')), 'length') ?? [];
     const points = listPoints(comparable, ({ topSpeedMs }) => topSpeedMs);
     const { verdict, line } = assessTrend(points, MIN_SPEED_CHANGE_MS);

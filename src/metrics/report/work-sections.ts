@@ -6,12 +6,11 @@ import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 
-import { addDays, getDayNumber } from '../dates';
+import { addDays, DAYS_PER_WEEK, getDayNumber } from '../dates';
 import type { DateRange, LoadSection, NotesSection, ReportSession } from './types';
 
 /** A longer range is charted by week. */
 const MAX_DAILY_INTERVAL_COUNT = 31;
-const DAYS_PER_WEEK = 7;
 const MAX_NOTE_COUNT = 10;
 
 export function countDays({ from, to }: DateRange): number {

@@ -75,7 +75,7 @@ export function ReportPreview({
             footer={
                 <>
                     {failureMessage !== null && <Notice tone="danger" message={failureMessage} />}
-                    <Text variant="detail" color="textMuted" align="center" numberOfLines={2}>
+                    <Text variant="detail" color="textMuted" align="center">
                         {describeStatus()}
                     </Text>
                     <Button

@@ -33,24 +33,28 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
-/** One bar for each best, as long as its distance. */
+/** One bar for each best, in proportion to its average speed. */
 export function BestsChart({
     content: { verdict, bests },
     format,
 }: SectionChartProps<BestsSection>): ReactElement {
     const { t } = useTranslation('reports', { keyPrefix: 'bests' });
-    const maxDistanceM = Math.max(...bests.map(({ distanceM }) => distanceM));
+    const maxSpeedMs = Math.max(...bests.map(({ distanceM, timeS }) => distanceM / timeS));
 
     function renderBest({ distanceM, timeS, date, gainS }: ReportBest): ReactElement {
         const distance = format.formatDistance(distanceM);
         const gain = gainS !== null && t('gain', { gain: formatMeasurement(measureTime(gainS)) });
-        const time = formatTime(timeS);
+        const time = measureTime(timeS);
         return (
             <HStack
                 key={distanceM}
                 accessible
                 role="group"
-                aria-label={joinFacts(`${distance}: ${time}`, formatFullDate(date), gain)}
+                aria-label={joinFacts(
+                    `${distance}: ${formatMeasurement(time)}`,
+                    formatFullDate(date),
+                    gain,
+                )}
                 gap={3}
             >
                 <VStack gap={1.5} isFlexible>
@@ -60,13 +64,20 @@ export function BestsChart({
                     </Text>
                     <View
                         style={styles.bestBar(
-                            distanceM / maxDistanceM,
+                            distanceM / timeS / maxSpeedMs,
                             verdict === 'improved' && !gain,
                         )}
                     />
                 </VStack>
                 <VStack align="flex-end" style={styles.bestTime}>
-                    <Text variant="figure">{time}</Text>
+                    <HStack gap={1} align="baseline">
+                        <Text variant="figure">{time.value}</Text>
+                        {time.unit !== undefined && (
+                            <Text variant="caption" color="textMuted">
+                                {time.unit}
+                            </Text>
+                        )}
+                    </HStack>
                     {gain && (
                         <Text variant="captionStrong" color="success">
                             {gain}
@@ -77,7 +88,14 @@ export function BestsChart({
         );
     }
 
-    return <VStack gap={3}>{bests.map(renderBest)}</VStack>;
+    return (
+        <>
+            {bests.map(renderBest)}
+            <Text variant="caption" color="textMuted">
+                {t('legend')}
+            </Text>
+        </>
+    );
 }
 
 export function SplitsChart({

@@ -4,6 +4,7 @@ import { View, type LayoutRectangle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { showToast } from '@/components';
+import { createFileName } from '@/export/file-name';
 import { useServices } from '@/runtime/runtime-provider';
 import type { CapturedImage } from '@/services/view-capture/types';
 
@@ -15,7 +16,6 @@ const PIXELS_PER_POINT = 3;
 const MAX_SIDE_PX = 4096;
 /** Charts draw in the render that follows their layout. */
 const DRAW_DELAY_MS = 300;
-const UNSAFE_FILE_NAME_PATTERN = /[\\/:*?"<>|#%]/g;
 
 const styles = StyleSheet.create({ image: { position: 'absolute', top: 0, left: 0 } });
 
@@ -38,8 +38,8 @@ export function ImageExport({ report, onCapture, onEnd }: ImageExportProps): Rea
         const size = { widthPx: Math.round(width * scale), heightPx: Math.round(height * scale) };
         const image = await viewCapture.capture(view, size);
         onCapture?.(image);
-        const horseName = report.snapshot.horse.name.replace(UNSAFE_FILE_NAME_PATTERN, '-');
-        await sharing.shareImage(image, t('fileName', { horseName, date: report.to }));
+        const stem = t('fileName', { horseName: report.snapshot.horse.name, date: report.to });
+        await sharing.shareImage(image, createFileName(stem, 'png'));
     }
 
     const startExport = useEffectEvent(() => {

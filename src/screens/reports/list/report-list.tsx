@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import type { Report } from '@/api/types';
-import { Notice } from '@/components';
+import { Notice, useRefreshControl } from '@/components';
 import { useUnreadReportIds } from '@/hooks/use-reports';
 import { useIsOnline, useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
@@ -27,15 +27,9 @@ export function ReportList({ reports }: { reports: Report[] }): ReactElement {
     const today = useToday();
     const unreadIds = useUnreadReportIds();
     const isOnline = useIsOnline();
-    const syncNow = useSyncNow();
-    const [isRefreshing, setIsRefreshing] = useState(false);
+    const refreshControl = useRefreshControl(useSyncNow());
     const newestFirst = orderBy(reports, ({ publishedAt }) => Date.parse(publishedAt), 'desc');
     const reportsByHorseId = groupBy(newestFirst, 'horseId');
-
-    function refreshReports(): void {
-        setIsRefreshing(true);
-        void syncNow().finally(() => setIsRefreshing(false));
-    }
 
     const offlineNotice = (
         <View style={styles.notice}>
@@ -59,13 +53,7 @@ export function ReportList({ reports }: { reports: Report[] }): ReactElement {
             }}
             maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
             showsVerticalScrollIndicator={false}
-            refreshControl={
-                <RefreshControl
-                    refreshing={isRefreshing}
-                    onRefresh={refreshReports}
-                    tintColor={theme.colors.textMuted}
-                />
-            }
+            refreshControl={refreshControl}
         />
     );
 }
