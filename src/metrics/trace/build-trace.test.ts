@@ -109,6 +109,13 @@ test('a short change of speed that Doppler and positions agree on is kept', () =
     expect(getMetrics(createFixes([16, 30], [5, 2], [16, 30])).distanceM).toBeCloseTo(970, 0);
 });
 
+test.each([
+    ['start', createFixes([0, 2], [16, 63])],
+    ['end', createFixes([16, 63], [0, 2])],
+])('two seconds of standing at the %s of the trace are not a spike', (_, locations) => {
+    expect(getMetrics(locations).distanceM).toBeCloseTo(1008, 0);
+});
+
 test('the ends of a range between fixes are interpolated', () => {
     const trace = buildTrace(BASE_FIXES, { startTimeMs: 250, endTimeMs: 62_750 });
 

@@ -11,6 +11,8 @@ const TOLERANCE_MS_PER_ACCURACY_M = 0.5;
 const RESIDUAL_WINDOW_SIZE = 9;
 /** The median of fewer residuals is noisy, so each of them must exceed the tolerance instead. */
 const MIN_RESIDUAL_COUNT = 5;
+/** The first residual has no other to agree with, so its tolerance is wider. */
+const FIRST_TOLERANCE_FACTOR = 3;
 /** Positions that stay within this share of the recent Doppler distance show a standing horse. */
 const MAX_STANDING_EXTENT_RATIO = 0.4;
 const MIN_STANDING_DOPPLER_M = 6;
@@ -46,8 +48,8 @@ function isPersistent(residualsMs: number[], toleranceMs: number): boolean {
     if (residualsMs.length >= MIN_RESIDUAL_COUNT) {
         return Math.abs(median(residualsMs)) > toleranceMs;
     }
-    const isOneSided = min(residualsMs) > toleranceMs || max(residualsMs) < -toleranceMs;
-    return residualsMs.length > 1 && isOneSided;
+    const limitMs = toleranceMs * (residualsMs.length === 1 ? FIRST_TOLERANCE_FACTOR : 1);
+    return min(residualsMs) > limitMs || max(residualsMs) < -limitMs;
 }
 
 /** A receiver that derives its speed from position jitter reports movement while standing. */

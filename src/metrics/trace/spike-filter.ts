@@ -56,6 +56,12 @@ export function createSpikeFilter(
         const heldSpeedsMs = heldSteps.map(({ speedMs }) => speedMs);
         const window = [...emittedSpeedsMs, ...heldSpeedsMs].slice(-WINDOW_SIZE);
         const medianMs = window.length >= MIN_WINDOW_SIZE ? median(window) : step.speedMs;
+        const isCentered =
+            emittedSpeedsMs.length >= WINDOW_RADIUS && heldSteps.length > WINDOW_RADIUS;
+        // A slow step at either end of the trace is the horse moving off or halting.
+        if (!isCentered && step.speedMs < medianMs) {
+            return step.speedMs;
+        }
         // Noise cancels over the steps of a moving horse, but only adds to those of a standing one.
         const toleranceMs = Math.max(MIN_SPIKE_MS, medianMs > 0 ? getSpeedNoiseMs() : 0);
         return Math.abs(step.speedMs - medianMs) > toleranceMs ? medianMs : step.speedMs;
