@@ -36,3 +36,11 @@ test('rejects a decreasing t', () => {
         'line 2: t=8 is earlier than the previous t=9',
     );
 });
+
+test('refuses a fix whose timestamp is in seconds', () => {
+    const fix = { t: 0, type: 'location', timestamp: 1_799_523_000, lat: 1, lon: 1, accuracyM: 5 };
+
+    expect(() => parseEventLog(JSON.stringify(fix))).toThrow(
+        'line 1: timestamp: expected epoch milliseconds',
+    );
+});

@@ -15,6 +15,11 @@ function isTimeZone(timeZone: string): boolean {
     }
 }
 
+/** True for a date from 2001 to 2286 in seconds. Other wrong timestamps are receiver faults. */
+function isEpochSeconds(timestamp: number): boolean {
+    return timestamp >= 1e9 && timestamp < 1e10;
+}
+
 const baseSchema = z.object({ t: z.number().nonnegative() });
 const payloadHexSchema = z
     .string()
@@ -31,7 +36,12 @@ const logEventSchema = z.discriminatedUnion('type', [
         .transform(({ wallTime, ...event }) => ({ ...event, wallTimeMs: Date.parse(wallTime) })),
     baseSchema.extend({
         type: z.literal('location'),
-        timestamp: z.number(),
+        timestamp: z
+            .number()
+            .refine(
+                (timestamp) => !isEpochSeconds(timestamp),
+                'expected epoch milliseconds, received seconds',
+            ),
         lat: z.number(),
         lon: z.number(),
         speedMs: z.number().nullable().default(null),
