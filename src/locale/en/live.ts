@@ -23,6 +23,7 @@ export const live = {
     staleAge: 'Last heard {{duration}} ago',
     sensorLost: '{{sensor}} lost',
     earlierToday: 'Earlier today',
+    showAll: 'Show all {{count}} sessions',
     // No-break spaces keep the phrase on one line.
     closingTime: {
         metric: 'last\u00a0600\u00a0in\u00a0{{time}}',

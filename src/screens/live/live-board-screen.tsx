@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, RowGroup, SectionHeading, TabScreen } from '@/components';
+import { Badge, TabScreen } from '@/components';
 import { useSessionsOfDate } from '@/hooks/use-history';
 import { useLiveConnection, useLiveSessionIds } from '@/hooks/use-live-board';
 import { useSyncNow } from '@/hooks/use-sync';
@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/use-today';
 
 import { DisconnectedState } from './components/disconnected-state';
 import { EmptyBoard } from './components/empty-board';
-import { FinishedSessionRow } from './components/finished-session-row';
+import { FinishedSessions } from './components/finished-sessions';
 import { LiveCard } from './components/live-card';
 import { useSyncAfterSessions } from './use-sync-after-sessions';
 
@@ -49,16 +49,7 @@ export function LiveBoardScreen(): ReactElement {
             {liveSessionIds.map((sessionId) => (
                 <LiveCard key={sessionId} sessionId={sessionId} />
             ))}
-            {hasFinishedSessions && (
-                <>
-                    <SectionHeading title={t('earlierToday')} />
-                    <RowGroup>
-                        {[...finishedSessions].reverse().map((session) => (
-                            <FinishedSessionRow key={session.id} session={session} />
-                        ))}
-                    </RowGroup>
-                </>
-            )}
+            {hasFinishedSessions && <FinishedSessions sessions={finishedSessions} />}
         </TabScreen>
     );
 }

@@ -25,7 +25,7 @@ import { getSectionals } from '../figures';
 
 const styles = StyleSheet.create({
     name: { flexShrink: 1 },
-    figure: { minWidth: '30%' },
+    figure: { minWidth: '24%' },
 });
 
 interface SessionProps {
@@ -108,7 +108,7 @@ function RecoveringCard({ session }: SessionProps): ReactElement {
         <Card gap={2} onPress={() => openSession(session)}>
             <HStack gap={3}>
                 <VStack isFlexible>
-                    <Text variant="cardTitle">{session.horseName}</Text>
+                    <Text variant="bodyStrong">{session.horseName}</Text>
                     <Text variant="detail" color="textMuted" isTabular>
                         {joinFacts(t('recovering'), t('recoveryLeft', { time: remainingTime }))}
                     </Text>
