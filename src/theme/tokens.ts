@@ -121,7 +121,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
     labelNarrow: 1.1,
     figure: 1.15,
     title: 1.2,
-    heading: 1.3,
+    heading: 1.2,
 };
 
 /** The limit on the system text scale. Type that is already large grows least. */

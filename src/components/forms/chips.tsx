@@ -13,6 +13,7 @@ const styles = StyleSheet.create((theme) => ({
         minWidth: theme.size.control,
         maxWidth: '100%',
         paddingHorizontal: theme.space(4),
+        paddingVertical: theme.space(2),
         justifyContent: 'center',
         borderRadius: theme.radius.full,
         backgroundColor: isSelected ? theme.colors.text : theme.colors.surface,

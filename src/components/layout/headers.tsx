@@ -13,9 +13,7 @@ import { IconButton } from '../buttons/icon-button';
 import { HStack, VStack } from '../primitives/stack';
 import { Text } from '../primitives/text';
 import { goBack } from './go-back';
-
-/** A longer title between two buttons is set in smaller type, so that all of it shows. */
-const MAX_SHORT_TITLE_LENGTH = 20;
+import { getPageTitleVariant, isLongTitle } from './headings';
 
 const styles = StyleSheet.create((theme) => ({
     bar: (topInset: number, isAccent: boolean) => ({
@@ -84,7 +82,7 @@ export function ChildHeader({
                 {title !== undefined && (
                     <Text
                         role="heading"
-                        variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'label' : 'figureSmall'}
+                        variant={isLongTitle(title) ? 'label' : 'figureSmall'}
                         isTabular={false}
                         align="center"
                     >
@@ -120,10 +118,14 @@ export function AccentHeader({
 }: AccentHeaderProps): ReactElement {
     const { t } = useTranslation();
     const isFocused = useIsFocused();
-    const compactVariant = title.length > MAX_SHORT_TITLE_LENGTH ? 'labelNarrow' : 'section';
+    const compactVariant = isLongTitle(title) ? 'labelNarrow' : 'section';
     const titles = (
         <VStack isFlexible={!isLarge} style={isLarge && styles.largeTitles}>
-            <Text role="heading" variant={isLarge ? 'heading' : compactVariant} color="onAccent">
+            <Text
+                role="heading"
+                variant={isLarge ? getPageTitleVariant(title) : compactVariant}
+                color="onAccent"
+            >
                 {title}
             </Text>
             {subtitle !== undefined && (

@@ -6,6 +6,8 @@ import type { TextVariant } from '@/theme/tokens';
 import { HStack, VStack } from '../primitives/stack';
 import { Text } from '../primitives/text';
 
+const MAX_SHORT_TITLE_LENGTH = 24;
+
 const styles = StyleSheet.create((theme) => ({
     page: { paddingHorizontal: theme.space(1) },
     section: {
@@ -15,6 +17,15 @@ const styles = StyleSheet.create((theme) => ({
     },
     titles: { flexGrow: 1, flexShrink: 1 },
 }));
+
+/** A long title is set in smaller type, so that all of it shows in about two lines. */
+export function isLongTitle(title: string): boolean {
+    return title.length > MAX_SHORT_TITLE_LENGTH;
+}
+
+export function getPageTitleVariant(title: string): TextVariant {
+    return isLongTitle(title) ? 'section' : 'heading';
+}
 
 interface HeadingProps {
     title: string;
@@ -49,7 +60,7 @@ function Heading({
 export function PageHeading(props: HeadingProps): ReactElement {
     return (
         <VStack style={styles.page}>
-            <Heading variant="heading" {...props} />
+            <Heading variant={getPageTitleVariant(props.title)} {...props} />
         </VStack>
     );
 }

@@ -3,7 +3,12 @@ export const sensors = {
     girth: 'Girth',
     fetlock: 'Fetlock {{limb}}',
     type: { hr: 'Girth heart rate', motion: 'Fetlock motion' },
-    status: { connected: 'Connected', nearby: 'In range', searching: 'Searching' },
+    status: {
+        connected: 'Connected',
+        nearby: 'In range',
+        searching: 'Searching',
+        disconnected: 'Not connected',
+    },
     battery: 'Battery {{percent}}%',
     batteryShort: '{{percent}}%',
     batteryLow: 'low',

@@ -14,7 +14,7 @@ export const tracks = {
         newTitle: 'New track',
         editTitle: 'Edit track',
         name: 'Name',
-        namePlaceholder: 'Main turf',
+        namePlaceholder: 'For example Main turf',
         nameRequired: 'Give the track a name.',
         nameTooLong: 'Keep the name to {{max}} characters.',
         nameTaken: 'You already have a track with this name.',

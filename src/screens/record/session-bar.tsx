@@ -67,11 +67,11 @@ function Bar({
             <View style={styles.bar(hasFault)}>
                 <Touchable haptic="impact" style={styles.content} onPress={onPress}>
                     <VStack isFlexible>
-                        <Text variant="bodyStrong" color="onAccent" numberOfLines={detail ? 1 : 2}>
+                        <Text variant="bodyStrong" color="onAccent">
                             {title}
                         </Text>
                         {detail ? (
-                            <Text variant="detail" color="onAccent" numberOfLines={2} isTabular>
+                            <Text variant="detail" color="onAccent" isTabular>
                                 {detail}
                             </Text>
                         ) : null}

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -121,11 +122,14 @@ function TrackEditor({ track }: { track: Track | null }): ReactElement {
                 />
             </RowGroup>
             {track && (
-                <Button
-                    variant="destructive"
-                    label={t('editor.delete')}
-                    onPress={() => void deleteTrack(track)}
-                />
+                <RowGroup>
+                    <Row
+                        isDestructive
+                        icon={Trash2}
+                        title={t('editor.delete')}
+                        onPress={() => void deleteTrack(track)}
+                    />
+                </RowGroup>
             )}
         </EditorScreen>
     );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -89,7 +89,7 @@ export function RemovalActions({ horse, editor }: RemovalActionsProps): ReactEle
                 />
             )}
             <Row
-                icon={Trash}
+                icon={Trash2}
                 title={t('editor.delete')}
                 isDestructive
                 onPress={() => void deleteHorse()}

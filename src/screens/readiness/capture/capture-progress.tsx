@@ -37,7 +37,7 @@ function BeatChart({ intervalsMs }: { intervalsMs: number[] }): ReactElement {
             label={t('capture.beatsDescription', { count: points.length })}
             height={CHART_HEIGHT}
             xDomain={[firstIndex, firstIndex + CHARTED_BEAT_COUNT - 1]}
-            yUnit={t('milliseconds')}
+            yUnit={t('capture.beatsUnit')}
             formatX={(index) => t('capture.beat', { number: index + 1 })}
             series={[
                 {

@@ -7,15 +7,18 @@ import { useFormat } from '@/hooks/use-format';
 import { formatMeasuredTime, measureTime } from '@/locale';
 import type { Sectional } from '@/metrics/types';
 
+import { useDensity, type Density } from '../use-density';
+
 const EARLIER_SECTIONAL_COUNT = 3;
+const MIN_TILE_HEIGHTS = { regular: 120, compact: 90 };
 
 const styles = StyleSheet.create((theme) => ({
-    tile: {
+    tile: (density: Density) => ({
         flex: 1,
-        minHeight: 90,
+        minHeight: MIN_TILE_HEIGHTS[density],
         justifyContent: 'center',
         paddingVertical: theme.space(3),
-    },
+    }),
 }));
 
 type Split = Pick<Sectional, 'distanceM' | 'rawS' | 'isEstimated'>;
@@ -24,6 +27,7 @@ type Split = Pick<Sectional, 'distanceM' | 'rawS' | 'isEstimated'>;
 export function SectionalTiles({ sectionals }: { sectionals: Split[] }): ReactElement {
     const { t } = useTranslation('recording');
     const format = useFormat();
+    const density = useDensity();
     const [isListOpen, setIsListOpen] = useState(false);
     const latestFirst = [...sectionals].reverse();
     const latest = latestFirst.at(0);
@@ -31,7 +35,7 @@ export function SectionalTiles({ sectionals }: { sectionals: Split[] }): ReactEl
 
     return (
         <HStack gap={2} align="stretch">
-            <Card style={styles.tile}>
+            <Card style={styles.tile(density)}>
                 <Metric
                     size="large"
                     color="chartPrimary"
@@ -42,7 +46,7 @@ export function SectionalTiles({ sectionals }: { sectionals: Split[] }): ReactEl
             </Card>
             <Card
                 gap={0}
-                style={styles.tile}
+                style={styles.tile(density)}
                 aria-label={t('live.allSectionals')}
                 onPress={latest && (() => setIsListOpen(true))}
             >
@@ -56,7 +60,9 @@ export function SectionalTiles({ sectionals }: { sectionals: Split[] }): ReactEl
                         <Text variant="detail" color="textMuted" isTabular>
                             {format.formatDistance(sectional.distanceM)}
                         </Text>
-                        <Text variant="figureSmall">{formatMeasuredTime(sectional)}</Text>
+                        <Text variant={density === 'compact' ? 'figureSmall' : 'figure'}>
+                            {formatMeasuredTime(sectional)}
+                        </Text>
                     </HStack>
                 ))}
             </Card>

@@ -13,7 +13,7 @@ import type { Sensor } from '@/api/types';
 import { Badge, Card, HStack, Icon, Notice, Row, Text, VStack } from '@/components';
 import { useFormat } from '@/hooks/use-format';
 import { useLiveState, useRecorderState } from '@/hooks/use-recorder';
-import { useSensorStatus } from '@/hooks/use-sensor-status';
+import { useBluetoothAvailability, useSensorStatus } from '@/hooks/use-sensor-status';
 import { measureHeartRate } from '@/locale';
 
 import { formatBattery, formatPosition } from '../../sensors/sensor-text';
@@ -27,6 +27,13 @@ const styles = StyleSheet.create((theme) => ({
     warning: { paddingBottom: theme.space(3) },
 }));
 
+/** The phone does not search while Bluetooth is unavailable. */
+function useDisconnectedText(): string {
+    const { t } = useTranslation('sensors');
+    const isSearching = useBluetoothAvailability() === 'available';
+    return t(isSearching ? 'status.searching' : 'status.disconnected');
+}
+
 export function GirthCheck({ sensor }: { sensor: Sensor }): ReactElement {
     const { t } = useTranslation(['sensors', 'recording']);
     const status = useSensorStatus(sensor);
@@ -34,6 +41,7 @@ export function GirthCheck({ sensor }: { sensor: Sensor }): ReactElement {
     const isContactLost = useLiveState((state) => state.isGirthContactLost);
     const { value, unit } = measureHeartRate(bpm);
     const connectedText = formatBattery(status) ?? t('status.connected');
+    const disconnectedText = useDisconnectedText();
 
     return (
         <VStack>
@@ -41,7 +49,7 @@ export function GirthCheck({ sensor }: { sensor: Sensor }): ReactElement {
                 icon={HeartPulse}
                 iconColor="heartRate"
                 title={t('girth')}
-                subtitle={status.isConnected ? connectedText : t('status.searching')}
+                subtitle={status.isConnected ? connectedText : disconnectedText}
                 right={
                     status.isConnected ? (
                         <HStack gap={1} align="baseline">
@@ -72,7 +80,8 @@ export function GirthCheck({ sensor }: { sensor: Sensor }): ReactElement {
 function FetlockTile({ sensor }: { sensor: Sensor }): ReactElement {
     const { t } = useTranslation('sensors');
     const status = useSensorStatus(sensor);
-    const linkText = t(status.isConnected ? 'status.connected' : 'status.searching');
+    const disconnectedText = useDisconnectedText();
+    const linkText = status.isConnected ? t('status.connected') : disconnectedText;
     const connectedIcon = status.isBatteryLow ? (
         <Icon icon={BatteryLow} size={20} color="warning" />
     ) : (

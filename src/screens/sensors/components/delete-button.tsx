@@ -1,3 +1,4 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
 import { getErrorMessage } from '@/api/error-messages';
@@ -31,6 +32,7 @@ export function DeleteButton({
             <RowGroup>
                 <Row
                     isDestructive
+                    icon={Trash2}
                     title={label}
                     onPress={() => confirmDeletion().catch(setError)}
                 />
