@@ -21,14 +21,15 @@ import { createDeviceViewCapture } from '@/services/view-capture/device';
 import { createDeviceWatchLink } from '@/services/watch-link/device';
 
 const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+const lifecycle = createDeviceLifecycle();
 const storage = createDeviceStorage();
 
 registerApp({
     billing: createDeviceBilling(),
     bluetooth: createDeviceBluetooth(storage.open('bluetooth-permission')),
-    clock: createDeviceClock(),
+    clock: createDeviceClock(lifecycle),
     haptics: createDeviceHaptics(),
-    lifecycle: createDeviceLifecycle(),
+    lifecycle,
     location: createDeviceLocation(),
     network: createDeviceNetwork(apiUrl),
     push: createDevicePush(i18n.t('device:notificationChannel')),

@@ -3,7 +3,7 @@ export type CancelTimer = () => void;
 export interface Clock {
     /** Epoch milliseconds. Jumps when the phone's time is set. */
     getWallTimeMs(): number;
-    /** Never decreases, and restarts with the process. */
+    /** Never decreases, includes the time that the phone sleeps, and restarts with the process. */
     getMonotonicTimeMs(): number;
     /** Minutes east of UTC at `wallTimeMs`, for example 660 in Sydney's summer. */
     getUtcOffsetMinutes(wallTimeMs: number): number;
