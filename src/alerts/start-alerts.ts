@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import { i18n, toLocalDate } from '@/locale';
 import type { Services } from '@/services';
 import type { CancelTimer } from '@/services/clock/types';
+import { requestNotificationPermission } from '@/services/push/request-permission';
 import type { PushMessage } from '@/services/push/types';
 import type { Unsubscribe } from '@/services/types';
 import type { PreferencesStore } from '@/stores/preferences';
@@ -34,9 +35,7 @@ async function sendMessages(
 ): Promise<void> {
     if (messages.length === 0) return;
     // The first alert is the moment at which the permission request makes sense to the user.
-    if (lifecycle.isForeground() && (await push.getPermission()) === 'undetermined') {
-        await push.register();
-    }
+    if (lifecycle.isForeground()) await requestNotificationPermission(push);
     await Promise.all(messages.map((message) => push.schedule(message, { kind: 'now' })));
 }
 

@@ -7,7 +7,8 @@ import { useRecorder } from '@/hooks/use-recorder';
 import { useHorses, useMembers, useTracks } from '@/hooks/use-records';
 import { useRememberedChoice } from '@/hooks/use-remembered-choice';
 import type { SessionSetup } from '@/recording/types';
-import { useRuntime } from '@/runtime/runtime-provider';
+import { useRuntime, useServices } from '@/runtime/runtime-provider';
+import { requestNotificationPermission } from '@/services/push/request-permission';
 import type { Unsubscribe } from '@/services/types';
 
 export interface SessionChoices {
@@ -71,6 +72,7 @@ export function usePreparedSession(
     sensors: Sensor[],
 ): void {
     const recorder = useRecorder();
+    const { push } = useServices();
     const user = useUser();
     const membership = useMembership();
     const stableId = useStableId();
@@ -95,9 +97,10 @@ export function usePreparedSession(
     }, [user, membership, stableId, horse, rider, track, sensors]);
 
     useEffect(() => {
-        void recorder.requestPermissions();
+        // The stationary prompt and Android's recording notice are notifications.
+        void recorder.requestPermissions().then(() => requestNotificationPermission(push));
         return () => recorder.cancelPreparation();
-    }, [recorder]);
+    }, [push, recorder]);
 
     useEffect(() => {
         if (setup) {
