@@ -1,5 +1,6 @@
-import { setIsAudioActiveAsync } from 'expo-audio';
+import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { createDeviceSpeech } from './device';
 
@@ -8,10 +9,14 @@ jest.mock('expo-audio', () => ({
     setIsAudioActiveAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+jest.mock('react-native', () => ({ Platform: {} }));
 
 const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+    jest.clearAllMocks();
+    Platform.OS = 'ios';
+});
 
 describe('createDeviceSpeech', () => {
     it('holds the audio session until the last queued utterance ends', async () => {
@@ -25,6 +30,16 @@ describe('createDeviceSpeech', () => {
         expect(setIsAudioActiveAsync.mock.calls).toEqual([[true]]);
         second.onDone();
         expect(setIsAudioActiveAsync.mock.calls).toEqual([[true], [false]]);
+    });
+
+    it('speaks on Android without changing the audio mode', async () => {
+        Platform.OS = 'android';
+
+        createDeviceSpeech().speak('twelve four');
+        await flushPromises();
+
+        expect(Speech.speak).toHaveBeenCalledTimes(1);
+        expect(setAudioModeAsync).not.toHaveBeenCalled();
     });
 
     it('drops an utterance that is stopped while the session activates', async () => {

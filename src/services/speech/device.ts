@@ -1,6 +1,7 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import noop from 'lodash/noop';
+import { Platform } from 'react-native';
 
 import type { SpeechService } from './types';
 
@@ -8,6 +9,8 @@ const LANGUAGE = 'en';
 
 /** On iOS, only a playback session is audible when the phone is locked or silenced. */
 async function activateAudioSession(): Promise<void> {
+    // Android needs no session, and setting its audio mode turns the speakerphone on.
+    if (Platform.OS !== 'ios') return;
     await setAudioModeAsync({
         playsInSilentMode: true,
         shouldPlayInBackground: true,
