@@ -30,9 +30,11 @@ export {
     SwitchField,
     TextField,
 } from './forms/fields';
+export { CODE_INPUT_PROPS, EMAIL_INPUT_PROPS, NEXT_FIELD_PROPS } from './forms/input-props';
 export { SegmentedControl } from './forms/segmented-control';
 export { MultiSelectRow, SelectRow, SelectSheet, type SelectOption } from './forms/select';
 export { SliderRow } from './forms/slider-row';
+export { SubmitFooter } from './forms/submit-footer';
 export { SearchInput } from './forms/text-input';
 export { CheckRow, SwitchRow } from './forms/toggle-rows';
 export { useUnsavedChangesGuard } from './forms/use-unsaved-changes-guard';

@@ -1,1 +1,1 @@
-export { JoinScreen as default } from '@/screens/setup/join';
+export { JoinScreen as default } from '@/screens/setup/join-screen';

@@ -1,1 +1,1 @@
-export { ResetPasswordScreen as default } from '@/screens/auth/reset-password';
+export { ResetPasswordScreen as default } from '@/screens/auth/reset-password-screen';

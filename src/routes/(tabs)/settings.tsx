@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/screens/settings';
+export { SettingsScreen as default } from '@/screens/settings/settings-screen';

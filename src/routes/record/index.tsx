@@ -1,1 +1,1 @@
-export { PreSessionScreen as default } from '@/screens/record/pre-session';
+export { PreSessionScreen as default } from '@/screens/record/pre-session/pre-session-screen';

@@ -1,1 +1,1 @@
-export { ReportBuilderScreen as default } from '@/screens/reports/builder/builder-screen';
+export { ReportBuilderScreen as default } from '@/screens/reports/builder/report-builder-screen';

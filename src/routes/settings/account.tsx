@@ -1,1 +1,1 @@
-export { AccountScreen as default } from '@/screens/settings/account';
+export { AccountScreen as default } from '@/screens/settings/account-screen';

@@ -1,1 +1,1 @@
-export { ActiveHorsesScreen as default } from '@/screens/plans/active-horses';
+export { ActiveHorsesScreen as default } from '@/screens/plans/active-horses-screen';

@@ -1,1 +1,1 @@
-export { NotificationsScreen as default } from '@/screens/settings/notifications';
+export { NotificationsScreen as default } from '@/screens/settings/notifications-screen';

@@ -1,1 +1,1 @@
-export { PlansScreen as default } from '@/screens/plans';
+export { PlansScreen as default } from '@/screens/plans/plans-screen';

@@ -1,1 +1,1 @@
-export { StableScreen as default } from '@/screens/settings/stable';
+export { StableScreen as default } from '@/screens/settings/stable-screen';

@@ -7,10 +7,10 @@ import { useLiveConnection, useLiveSessionIds } from '@/hooks/use-live-board';
 import { useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
 
-import { DisconnectedState } from './components/disconnected-state';
-import { EmptyBoard } from './components/empty-board';
-import { FinishedSessions } from './components/finished-sessions';
-import { LiveCard } from './components/live-card';
+import { DisconnectedState } from './disconnected-state';
+import { EmptyBoard } from './empty-board';
+import { FinishedSessions } from './finished-sessions';
+import { LiveCard } from './live-card';
 import { useSyncAfterSessions } from './use-sync-after-sessions';
 
 export function LiveBoardScreen(): ReactElement {

@@ -7,9 +7,9 @@ import { useSession } from '@/hooks/use-history';
 import { useLiveConnection, useLiveSession } from '@/hooks/use-live-board';
 import { useHorse } from '@/hooks/use-records';
 
-import { DisconnectedState } from './components/disconnected-state';
-import { EndedState } from './components/ended-state';
-import { LiveHorse } from './components/live-horse';
+import { DisconnectedState } from './disconnected-state';
+import { EndedState } from './ended-state';
+import { LiveHorse } from './live-horse';
 
 export function LiveHorseScreen(): ReactElement {
     const { t } = useTranslation('live');

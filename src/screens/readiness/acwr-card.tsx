@@ -13,8 +13,7 @@ import {
 } from '@/components';
 import { formatNumber } from '@/locale';
 import { ACWR_BAND_LIMITS, BASELINE_DAY_COUNT, type Acwr } from '@/metrics/acwr';
-
-import { ACWR_TONES } from '../horses/horse-badges';
+import { ACWR_TONES } from '@/screens/shared/horse-badges';
 
 import { createDayAxis } from './day-axis';
 import type { ReadinessDay } from './readiness-history';

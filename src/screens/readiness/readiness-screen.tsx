@@ -12,9 +12,8 @@ import { usePermissions } from '@/hooks/use-permissions';
 import { useIsOnline, useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
 import type { HorseStatus } from '@/metrics/horse-status';
-
-import { canAddToHorse } from '../horses/horse-options';
-import { HorseRoute } from '../horses/horse-route';
+import { canAddToHorse } from '@/screens/shared/horse-options';
+import { HorseRoute } from '@/screens/shared/horse-route';
 
 import { AboutReadiness } from './about-readiness';
 import { AcwrCard } from './acwr-card';

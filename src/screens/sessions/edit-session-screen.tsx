@@ -19,8 +19,8 @@ import { useStableActions } from '@/hooks/use-stable-actions';
 import { useToday } from '@/hooks/use-today';
 import { useTrySave } from '@/hooks/use-try-save';
 import { formatSessionStart, getGoingOptions, getIntensityOptions, getOptions } from '@/locale';
+import { canAddToHorse, createHorseOption } from '@/screens/shared/horse-options';
 
-import { canAddToHorse, createHorseOption } from '../horses/horse-options';
 import { SessionRoute } from './session-route';
 
 const FIELD_NAMES = [

@@ -25,12 +25,12 @@ import { analyzeRecording } from '@/metrics/analyze-recording';
 import { getSessionLoad } from '@/metrics/load';
 import { buildSamples, getCountedRange } from '@/metrics/samples';
 import type { Recording, TimeRange } from '@/metrics/types';
+import { DetailsState } from '@/screens/shared/details-state';
+import { filterByTime } from '@/screens/shared/use-session-trace';
 
-import { DetailsState } from './details-state';
 import { SessionRoute } from './session-route';
 import { SpeedChart } from './speed-chart';
 import { moveTrimEnd, moveTrimStart, toTrim } from './trim-range';
-import { filterByTime } from './use-session-trace';
 
 const TRIM_STEP_MS = 5000;
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useRole } from '@/hooks/use-account';
 import { useNotificationTaps } from '@/hooks/use-notification-taps';
 
-import { SessionBar } from '../record/session-bar';
 import { CrashScreen } from './crash-screen';
+import { SessionBar } from './session-bar';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactElement {

@@ -21,6 +21,8 @@ import { useStableActions } from '@/hooks/use-stable-actions';
 import { useTrySave } from '@/hooks/use-try-save';
 import { analyzeRecording } from '@/metrics/analyze-recording';
 import type { Coordinate, FinishLine } from '@/metrics/types';
+import { DetailsState } from '@/screens/shared/details-state';
+import { useSessionTrace, type SessionTrace } from '@/screens/shared/use-session-trace';
 import {
     createFinishLine,
     findNearestDistanceM,
@@ -30,8 +32,6 @@ import {
 import { createOutlinePoints } from '@/tracks/lap';
 import { filterPositioned, measurePath } from '@/tracks/path';
 
-import { DetailsState } from '../sessions/details-state';
-import { useSessionTrace, type SessionTrace } from '../sessions/use-session-trace';
 import { TrackRoute } from './track-route';
 import { useLatestTrackSession } from './use-latest-track-session';
 

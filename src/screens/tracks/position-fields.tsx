@@ -10,10 +10,10 @@ import { Notice, Row, RowGroup, Spinner } from '@/components';
 import { formatNumber } from '@/locale';
 import type { Coordinate } from '@/metrics/types';
 import { useServices } from '@/runtime/runtime-provider';
+import { useSessionTrace } from '@/screens/shared/use-session-trace';
 import { createOutlinePoints } from '@/tracks/lap';
 import { filterPositioned, getCentre } from '@/tracks/path';
 
-import { useSessionTrace } from '../sessions/use-session-trace';
 import type { TrackFormValues } from './track-form';
 import { useLatestTrackSession } from './use-latest-track-session';
 

@@ -1,1 +1,1 @@
-export { SensorEditorScreen as default } from '@/screens/sensors/sensor-editor';
+export { SensorEditorScreen as default } from '@/screens/sensors/sensor-editor-screen';

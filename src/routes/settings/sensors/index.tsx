@@ -1,1 +1,1 @@
-export { SensorsScreen as default } from '@/screens/sensors';
+export { SensorsScreen as default } from '@/screens/sensors/sensors-screen';

@@ -1,1 +1,1 @@
-export { KitEditorScreen as default } from '@/screens/sensors/kit-editor';
+export { KitEditorScreen as default } from '@/screens/sensors/kit-editor-screen';

@@ -1,1 +1,1 @@
-export { MemberScreen as default } from '@/screens/team/member';
+export { MemberScreen as default } from '@/screens/team/member-screen';

@@ -1,1 +1,1 @@
-export { InviteScreen as default } from '@/screens/team/invite';
+export { InviteScreen as default } from '@/screens/team/invite-screen';

@@ -10,8 +10,8 @@ import { Screen, SegmentedControl, useRefreshControl, VStack } from '@/component
 import { useHorseSessions } from '@/hooks/use-history';
 import { useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
+import { HorseRoute } from '@/screens/shared/horse-route';
 
-import { HorseRoute } from '../horse-route';
 import { BestsTab } from './bests/bests-tab';
 import { CompareTab } from './compare/compare-tab';
 import { WeekSection } from './history/week-section';

@@ -21,8 +21,7 @@ import { usePendingState } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
 import { describeHorse, formatNumber, joinFacts } from '@/locale';
 import type { HorseStatus } from '@/metrics/horse-status';
-
-import { HorseBadges } from '../horse-badges';
+import { HorseBadges } from '@/screens/shared/horse-badges';
 
 interface ReadinessButtonProps {
     horse: Horse;

@@ -17,8 +17,8 @@ import { usePermissions } from '@/hooks/use-permissions';
 import { useTracks } from '@/hooks/use-records';
 import { useShareFile } from '@/hooks/use-share-file';
 import { useToday } from '@/hooks/use-today';
+import { canAddToHorse } from '@/screens/shared/horse-options';
 
-import { canAddToHorse } from '../horse-options';
 import { useHistoryAccess } from './horse-states';
 
 export function HorseMenu({ horse }: { horse: Horse }): ReactElement {

@@ -9,9 +9,8 @@ import type { Horse } from '@/api/types';
 import { EmptyState, Notice } from '@/components';
 import { useIsHistoryComplete } from '@/hooks/use-history';
 import { usePermissions } from '@/hooks/use-permissions';
-
-import { FirstSyncState } from '../../sync/first-sync-state';
-import { canAddToHorse } from '../horse-options';
+import { FirstSyncState } from '@/screens/shared/first-sync-state';
+import { canAddToHorse } from '@/screens/shared/horse-options';
 
 /** Only a `complete` history gives correct totals, trends and bests. */
 export type HistoryAccess = 'complete' | 'syncing' | 'hidden';

@@ -8,8 +8,7 @@ import type { Horse, Stable } from '@/api/types';
 import { Button, EditorScreen, LoadingState, Notice, Screen } from '@/components';
 import { useIsHorseLimitReached } from '@/hooks/use-horse-limit';
 import { useStable } from '@/hooks/use-records';
-
-import { HorseRoute } from '../horse-route';
+import { HorseRoute } from '@/screens/shared/horse-route';
 
 import { HorseFields } from './horse-fields';
 import { RemovalActions } from './removal-actions';

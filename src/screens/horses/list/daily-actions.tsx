@@ -10,8 +10,7 @@ import { Button, HStack, SelectSheet, VStack } from '@/components';
 import { useRecentHistories } from '@/hooks/use-history';
 import { useToday } from '@/hooks/use-today';
 import { formatNumber } from '@/locale';
-
-import { createHorseOption } from '../horse-options';
+import { createHorseOption } from '@/screens/shared/horse-options';
 
 const styles = StyleSheet.create({ action: { flexGrow: 1 } });
 

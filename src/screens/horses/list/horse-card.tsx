@@ -11,8 +11,7 @@ import { describeHorse, formatShortDate, i18n, joinFacts } from '@/locale';
 import { BASELINE_DAY_COUNT } from '@/metrics/acwr';
 import { DAYS_PER_WEEK, getDayNumber } from '@/metrics/dates';
 import type { HorseStatus } from '@/metrics/horse-status';
-
-import { HorseBadges } from '../horse-badges';
+import { HorseBadges } from '@/screens/shared/horse-badges';
 
 import type { HorseEntry } from './horse-entries';
 

@@ -16,8 +16,7 @@ import {
 import { useRecentHistories } from '@/hooks/use-history';
 import { useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
-
-import { canAddToHorse } from '../horse-options';
+import { canAddToHorse } from '@/screens/shared/horse-options';
 
 import { DailyActions } from './daily-actions';
 import { HorseCard } from './horse-card';

@@ -14,10 +14,9 @@ import { useIsHorseLimitReached } from '@/hooks/use-horse-limit';
 import { usePermissions } from '@/hooks/use-permissions';
 import { useHorses, useIsStableLoaded } from '@/hooks/use-records';
 import { useSyncNow } from '@/hooks/use-sync';
-
-import { FirstSyncState } from '../../sync/first-sync-state';
-import { SyncIndicator } from '../../sync/sync-indicator';
-import { canAddToHorse } from '../horse-options';
+import { FirstSyncState } from '@/screens/shared/first-sync-state';
+import { canAddToHorse } from '@/screens/shared/horse-options';
+import { SyncIndicator } from '@/screens/shared/sync-indicator';
 
 import { HorseList } from './horse-list';
 

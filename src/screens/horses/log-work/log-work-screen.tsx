@@ -13,13 +13,14 @@ import {
     DateField,
     EditorScreen,
     EmptyState,
-    goBack,
     FieldFrame,
+    goBack,
     MultiSelectField,
     RowGroup,
     Screen,
     SelectField,
     showToast,
+    SubmitFooter,
     TextField,
     useUnsavedChangesGuard,
 } from '@/components';
@@ -30,9 +31,7 @@ import { useToday } from '@/hooks/use-today';
 import { formatNumber, getIntensityOptions, getOptions } from '@/locale';
 import { addDays } from '@/metrics/dates';
 import { useServices } from '@/runtime/runtime-provider';
-
-import { SubmitFooter } from '../../auth/components/submit-footer';
-import { canAddToHorse, createHorseOption } from '../horse-options';
+import { canAddToHorse, createHorseOption } from '@/screens/shared/horse-options';
 
 import {
     createSessionInput,

@@ -19,9 +19,8 @@ import { useSensorKit } from '@/hooks/use-sensor-kit';
 import { useSensorStatus } from '@/hooks/use-sensor-status';
 import { useToday } from '@/hooks/use-today';
 import { formatNumber } from '@/locale';
-
-import { HorseRoute } from '../../horses/horse-route';
-import { BluetoothNotice } from '../../sensors/bluetooth-notice';
+import { BluetoothNotice } from '@/screens/shared/bluetooth-notice';
+import { HorseRoute } from '@/screens/shared/horse-route';
 
 import { CaptureFooter } from './capture-footer';
 import { CaptureProgress } from './capture-progress';

@@ -9,10 +9,10 @@ import { formatNumber, measureStrideRate, MISSING_VALUE } from '@/locale';
 import { MAX_ACCURACY_M } from '@/metrics/constants';
 import type { Sectional } from '@/metrics/types';
 import { getSectionals } from '@/recording/cues';
+import { FigureRow, HeartRateFigure, SpeedFigure } from '@/screens/shared/hero-figures';
+import { MapCard } from '@/screens/shared/map-card';
 
-import { FigureRow, HeartRateFigure, SpeedFigure } from '../components/hero-figures';
-import { MapCard } from '../components/map-card';
-import { SectionalTiles } from '../components/sectional-tiles';
+import { SectionalTiles } from '../sectional-tiles';
 
 function useSectionals(): Sectional[] {
     const { units } = useFormat();

@@ -17,9 +17,9 @@ import {
 import { useLiveState, useRecorder, useRecorderState } from '@/hooks/use-recorder';
 import { formatElapsed } from '@/locale';
 import { MIN_SESSION_DURATION_MS } from '@/recording/constants';
+import { FigureRow } from '@/screens/shared/hero-figures';
 
-import { FigureRow } from '../components/hero-figures';
-import { ScreenAwakeNotice, SessionHeader } from '../components/session-header';
+import { ScreenAwakeNotice, SessionHeader } from '../session-header';
 import { useDensity } from '../use-density';
 import { LiveHeartRate, LiveMap, LiveSectionals, LiveSpeed, LiveStrides } from './live-figures';
 

@@ -15,8 +15,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useLiveState, useRecorderState } from '@/hooks/use-recorder';
 import { useBluetoothAvailability, useSensorStatus } from '@/hooks/use-sensor-status';
 import { measureHeartRate } from '@/locale';
-
-import { formatBattery, formatPosition } from '../../sensors/sensor-text';
+import { formatBattery, formatPosition } from '@/screens/shared/sensor-text';
 
 /** A larger accuracy radius raises a warning. */
 const GOOD_ACCURACY_M = 10;

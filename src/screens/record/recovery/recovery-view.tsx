@@ -23,7 +23,7 @@ import { MAX_HEART_RATE_INTERVAL_MS, RECOVERY_DURATION_MS } from '@/metrics/cons
 import type { HeartRateSample } from '@/metrics/types';
 import { getUsualRecovery, type UsualRecovery } from '@/metrics/usual-recovery';
 
-import { ScreenAwakeNotice, SessionHeader } from '../components/session-header';
+import { ScreenAwakeNotice, SessionHeader } from '../session-header';
 import { useDensity, type Density } from '../use-density';
 
 const RING_SIZE = { regular: 240, compact: 164 };

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Horse } from '@/api/types';
 import { MultiSelectRow, Row, RowGroup, SelectRow } from '@/components';
 import { useMembers } from '@/hooks/use-records';
-import { createHorseOption } from '@/screens/horses/horse-options';
+import { createHorseOption } from '@/screens/shared/horse-options';
 
 interface AudienceRowsProps {
     horses: Horse[];

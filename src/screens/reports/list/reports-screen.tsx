@@ -11,8 +11,8 @@ import { usePermissions } from '@/hooks/use-permissions';
 import { useIsStableLoaded } from '@/hooks/use-records';
 import { useReports } from '@/hooks/use-reports';
 import { useSyncNow } from '@/hooks/use-sync';
-import { FirstSyncState } from '@/screens/sync/first-sync-state';
-import { SyncIndicator } from '@/screens/sync/sync-indicator';
+import { FirstSyncState } from '@/screens/shared/first-sync-state';
+import { SyncIndicator } from '@/screens/shared/sync-indicator';
 
 import { ReportList } from './report-list';
 

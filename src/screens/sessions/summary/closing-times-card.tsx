@@ -7,8 +7,8 @@ import { Card, CardHeading, Text, VStack } from '@/components';
 import { useFormat } from '@/hooks/use-format';
 import { formatTime } from '@/locale';
 import { findTimedDistance } from '@/metrics/timed-distances';
+import type { SessionTrace } from '@/screens/shared/use-session-trace';
 
-import type { SessionTrace } from '../use-session-trace';
 import { TimeColumnHeadings, TimeRow } from './time-rows';
 
 export function ClosingTimesCard({

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '@/components';
 import { formatElapsed } from '@/locale';
 import { RECOVERY_DURATION_MS } from '@/metrics/constants';
-
-import type { SessionTrace } from '../use-session-trace';
+import type { SessionTrace } from '@/screens/shared/use-session-trace';
 
 const INITIAL_ROW_COUNT = 4;
 

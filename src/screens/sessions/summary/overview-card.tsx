@@ -16,8 +16,8 @@ import {
 import { HEADLINE_DISTANCE_M } from '@/metrics/constants';
 import { getSessionLoad, isLoadIncomplete } from '@/metrics/load';
 import { findTimedDistance } from '@/metrics/timed-distances';
+import type { SessionTrace } from '@/screens/shared/use-session-trace';
 
-import type { SessionTrace } from '../use-session-trace';
 import { filterEffortSectionals, selectSectionals } from './sectional-groups';
 
 type Figure = Parameters<typeof Metric>[0];

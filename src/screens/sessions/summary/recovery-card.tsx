@@ -16,8 +16,7 @@ import { RECOVERY_DURATION_MS } from '@/metrics/constants';
 import { getComparableRecoveryScore } from '@/metrics/recovery';
 import type { RecoveryHeartRates } from '@/metrics/types';
 import { getUsualRecovery } from '@/metrics/usual-recovery';
-
-import { filterByTime, type SessionTrace } from '../use-session-trace';
+import { filterByTime, type SessionTrace } from '@/screens/shared/use-session-trace';
 
 /** A score within this many points of the horse's usual counts as usual. */
 const USUAL_SCORE_TOLERANCE = 2;

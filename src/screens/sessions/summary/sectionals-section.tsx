@@ -12,8 +12,8 @@ import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale';
 import type { Sectional } from '@/metrics/types';
 import { useServices } from '@/runtime/runtime-provider';
+import type { SessionTrace } from '@/screens/shared/use-session-trace';
 
-import type { SessionTrace } from '../use-session-trace';
 import { groupSectionals, selectSectionals, type SectionalGroup } from './sectional-groups';
 import { TimeColumnHeadings, TimeRow } from './time-rows';
 

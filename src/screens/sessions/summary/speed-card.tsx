@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Session } from '@/api/types';
 import { Button, Card } from '@/components';
+import { filterByTime, type SessionTrace } from '@/screens/shared/use-session-trace';
 
 import { SpeedChart } from '../speed-chart';
-import { filterByTime, type SessionTrace } from '../use-session-trace';
 
 export function SpeedCard({
     session,

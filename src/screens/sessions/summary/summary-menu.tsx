@@ -15,10 +15,10 @@ import { useTrack } from '@/hooks/use-records';
 import { useStableActions } from '@/hooks/use-stable-actions';
 import { useTrySave } from '@/hooks/use-try-save';
 import { describeWork } from '@/locale';
+import type { SessionTrace } from '@/screens/shared/use-session-trace';
 import { createOutlinePoints } from '@/tracks/lap';
 import { filterPositioned, getCentre } from '@/tracks/path';
 
-import type { SessionTrace } from '../use-session-trace';
 import { useExportActions } from './use-export-actions';
 
 function useTrackActions(session: Session, trace: SessionTrace | null): MenuAction[] {

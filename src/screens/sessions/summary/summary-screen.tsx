@@ -7,10 +7,10 @@ import { useHorseSessions, useIsHistoryComplete } from '@/hooks/use-history';
 import { usePermissions } from '@/hooks/use-permissions';
 import { useHorse } from '@/hooks/use-records';
 import { useSyncNow } from '@/hooks/use-sync';
+import { DetailsState } from '@/screens/shared/details-state';
+import { useSessionTrace } from '@/screens/shared/use-session-trace';
 
-import { DetailsState } from '../details-state';
 import { SessionRoute, useCanEditSession } from '../session-route';
-import { useSessionTrace } from '../use-session-trace';
 import { AboutSection } from './about-section';
 import { ClosingTimesCard } from './closing-times-card';
 import { DropoutList } from './dropout-list';

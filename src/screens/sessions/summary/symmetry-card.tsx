@@ -16,8 +16,8 @@ import {
     type SymmetryFlag,
 } from '@/metrics/strides';
 import type { Limb, LimbPair, SymmetryAssessment } from '@/metrics/types';
+import type { SessionTrace } from '@/screens/shared/use-session-trace';
 
-import type { SessionTrace } from '../use-session-trace';
 import { FingerprintGrid } from './fingerprint-grid';
 
 type Coverage = Record<LimbPair, PairCoverage>;

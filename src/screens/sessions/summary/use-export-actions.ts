@@ -10,9 +10,8 @@ import { createSessionGpx } from '@/export/session-gpx';
 import { useFormat } from '@/hooks/use-format';
 import { useHorse } from '@/hooks/use-records';
 import { useShareFile } from '@/hooks/use-share-file';
+import type { SessionTrace } from '@/screens/shared/use-session-trace';
 import type { TextFile } from '@/services/sharing/types';
-
-import type { SessionTrace } from '../use-session-trace';
 
 /** A manual entry has no export, and a session without positions has no GPX. */
 export function useExportActions(session: Session, trace: SessionTrace | null): MenuAction[] {

@@ -8,9 +8,9 @@ import { useFormat } from '@/hooks/use-format';
 import { useHorseSessions } from '@/hooks/use-history';
 import { useTracks } from '@/hooks/use-records';
 import { formatFullDate, formatShortDate, formatTimeOfDay } from '@/locale';
+import { DetailsState } from '@/screens/shared/details-state';
+import { useSessionTrace } from '@/screens/shared/use-session-trace';
 
-import { DetailsState } from '../../../sessions/details-state';
-import { useSessionTrace } from '../../../sessions/use-session-trace';
 import { AdjustmentControl, useIsAdjusted } from '../figure-parts';
 import { NoWorkState } from '../horse-states';
 import { listSurfaces } from '../trends/build-trend';

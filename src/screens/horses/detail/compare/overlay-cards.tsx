@@ -6,8 +6,8 @@ import { Card, CardHeading, ChartLegend, LineChart, type ChartPoint } from '@/co
 import { useFormat } from '@/hooks/use-format';
 import { formatCountdown, formatElapsed } from '@/locale';
 import { RECOVERY_DURATION_MS, RECOVERY_KEYS, RECOVERY_TIMES_S } from '@/metrics/constants';
+import type { SessionTrace } from '@/screens/shared/use-session-trace';
 
-import type { SessionTrace } from '../../../sessions/use-session-trace';
 import { createFigureFormat } from '../figure-format';
 import { mapPair, type Pair } from './comparison';
 import { SESSION_COLORS } from './comparison-table';

@@ -1,6 +1,6 @@
 import type { Sample } from '@/metrics/types';
+import type { SessionTrace } from '@/screens/shared/use-session-trace';
 
-import type { SessionTrace } from '../../../sessions/use-session-trace';
 import { mapPair, type Pair } from './comparison';
 
 type OverlaidTrace = Pick<SessionTrace, 'samples' | 'range' | 'fastestEffort'>;
