@@ -4,20 +4,24 @@ import type { CancelTimer } from '@/services/clock/types';
 import type { LiveAuth, LiveSocket } from './messages';
 
 export const REFUSAL_RETRY_DELAY_MS = 10_000;
+/** Equals Socket.IO's connection timeout. */
+export const BACKGROUND_RETRY_INTERVAL_MS = 20_000;
 
 export interface LiveDependencies {
-    services: Pick<Services, 'clock' | 'network' | 'realtime'>;
+    services: Pick<Services, 'clock' | 'lifecycle' | 'network' | 'realtime'>;
     getToken: () => Promise<string | null>;
 }
 
 export interface LiveConnection {
     socket: LiveSocket;
+    /** Reconnects when it is due. Call it on events: Android stops Socket.IO's timers in the background. */
+    poll(): void;
     close(): void;
 }
 
 /** Keeps a socket connected whenever the phone is online, until `close()` is called. */
 export function openConnection(
-    { services: { clock, network, realtime }, getToken }: LiveDependencies,
+    { services: { clock, lifecycle, network, realtime }, getToken }: LiveDependencies,
     stableId: string,
     mode: LiveAuth['mode'],
 ): LiveConnection {
@@ -27,6 +31,7 @@ export function openConnection(
         mode,
     }));
     let cancelRetry: CancelTimer | undefined;
+    let waitStartTimeMs = clock.getMonotonicTimeMs();
 
     function applyOnlineState(isOnline: boolean): void {
         cancelRetry?.();
@@ -40,6 +45,18 @@ export function openConnection(
         cancelRetry = clock.setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
     }
 
+    function poll(): void {
+        const nowMs = clock.getMonotonicTimeMs();
+        if (socket.connected || !network.isOnline() || lifecycle.isForeground()) {
+            waitStartTimeMs = nowMs;
+        } else if (nowMs - waitStartTimeMs >= BACKGROUND_RETRY_INTERVAL_MS) {
+            waitStartTimeMs = nowMs;
+            // `connect()` alone does nothing while Socket.IO waits for its own backoff timer.
+            socket.disconnect();
+            socket.connect();
+        }
+    }
+
     socket.on('connect_error', () => {
         if (!socket.active) scheduleRetry();
     });
@@ -51,6 +68,7 @@ export function openConnection(
 
     return {
         socket,
+        poll,
         close: () => {
             unsubscribe();
             applyOnlineState(false);

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createLiveAnalyzer } from '@/metrics/live-analyzer';
 
-import { REFUSAL_RETRY_DELAY_MS } from './connection';
+import { BACKGROUND_RETRY_INTERVAL_MS, REFUSAL_RETRY_DELAY_MS } from './connection';
 import { startLivePublisher } from './publisher';
 import { PROGRESS_INTERVAL_MS, STOP_TIMEOUT_MS } from './session-publisher';
 
@@ -71,6 +71,21 @@ describe('startLivePublisher', () => {
         advanceSeconds(30);
 
         expect(getEventNames()).toEqual([]);
+    });
+
+    it.each([
+        ['background', 1],
+        ['foreground', 0],
+    ])('in the %s, restarts a lost connection %d times', (appState, expectedCallCount) => {
+        const { services, socket, advanceSeconds, completeHandshake } = startSession();
+        completeHandshake();
+        jest.spyOn(services.lifecycle, 'isForeground').mockReturnValue(appState === 'foreground');
+        const connect = jest.spyOn(socket, 'connect');
+
+        socket.dropConnection();
+        advanceSeconds(BACKGROUND_RETRY_INTERVAL_MS / 1000);
+
+        expect(connect).toHaveBeenCalledTimes(expectedCallCount);
     });
 
     it('skips to the latest state after a slow acknowledgement', () => {

@@ -12,7 +12,7 @@ export const PROGRESS_INTERVAL_MS = 10_000;
 export const STOP_TIMEOUT_MS = 60_000;
 
 export interface SessionPublisher {
-    /** Sends the current state if it is due and the link is free. Otherwise does nothing. */
+    /** Sends the current state if it is due and the link is free, and restores a lost link. */
     publish(): void;
     /** Tells the server that the session has ended, and then closes the connection. */
     finish(): void;
@@ -38,7 +38,7 @@ export function createSessionPublisher(
 ): SessionPublisher {
     const { clock } = dependencies.services;
     const { sessionId } = start;
-    const { socket, close } = openConnection(dependencies, stableId, 'publish');
+    const { socket, poll, close } = openConnection(dependencies, stableId, 'publish');
     let link = { ...INITIAL_LINK_STATE };
     let cancelStopTimeout: CancelTimer | null = null;
 
@@ -97,7 +97,10 @@ export function createSessionPublisher(
     });
 
     return {
-        publish,
+        publish: () => {
+            poll();
+            publish();
+        },
         finish: () => {
             cancelStopTimeout = clock.setTimeout(close, STOP_TIMEOUT_MS);
             publish();
