@@ -11,6 +11,9 @@ import { AppProviders } from './app-providers';
 import { CrashScreen } from './crash-screen';
 import { isPresentedFromBottom, ROUTES_BY_ACCESS, type Access } from './route-access';
 
+/** From iOS 26, a swipe anywhere goes back by default, which competes with charts and sliders. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function useGuards(): Record<Access, boolean> {
     const status = useAccountStatus();
     const isRecording = useIsRecording();
@@ -29,7 +32,7 @@ function useGuards(): Record<Access, boolean> {
 function RootStack(): ReactElement {
     const guards = useGuards();
     return (
-        <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={CrashScreen}>
+        <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={CrashScreen}>
             {Object.entries(ROUTES_BY_ACCESS).map(([access, routeNames]) => (
                 <Stack.Protected key={access} guard={guards[access as Access]}>
                     {routeNames.map((name) => (
