@@ -49,6 +49,7 @@ export { useRefreshControl } from './layout/use-refresh-control';
 export { TrackMap } from './map/track-map';
 export { ActionMenu, type MenuAction } from './overlays/action-menu';
 export { ConfirmationHost, requestConfirmation } from './overlays/confirmation';
+export { ModalBackground } from './overlays/modal-background';
 export { Sheet } from './overlays/sheet';
 export { showToast, ToastHost } from './overlays/toast';
 export { Icon } from './primitives/icon';

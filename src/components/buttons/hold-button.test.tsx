@@ -31,3 +31,11 @@ test("a screen reader's activate action needs no hold", () => {
 
     expect(onHold).toHaveBeenCalledTimes(1);
 });
+
+test("VoiceOver's double tap needs no hold", () => {
+    const { onHold, button } = renderHoldButton();
+
+    fireEvent(button, 'accessibilityTap');
+
+    expect(onHold).toHaveBeenCalledTimes(1);
+});

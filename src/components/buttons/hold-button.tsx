@@ -43,7 +43,7 @@ const styles = StyleSheet.create((theme) => ({
 interface HoldButtonProps {
     label: string;
     icon?: LucideIcon;
-    /** Called after a one-second hold, or at once on a screen reader's activate action. */
+    /** Called after a one-second hold, or at once on a double tap in TalkBack or VoiceOver. */
     onHold: () => void;
 }
 
@@ -84,6 +84,7 @@ export function HoldButton({ label, icon, onHold }: HoldButtonProps): ReactEleme
             aria-label={label}
             accessibilityActions={[{ name: 'activate' }]}
             onAccessibilityAction={completeHold}
+            onAccessibilityTap={completeHold}
             pressRetentionOffset={PRESS_RETENTION_OFFSET}
             onPressIn={() => setIsPressed(true)}
             onPressOut={() => setIsPressed(false)}

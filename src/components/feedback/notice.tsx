@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -13,6 +13,7 @@ import { Button } from '../buttons/button';
 import { Icon } from '../primitives/icon';
 import { HStack, VStack } from '../primitives/stack';
 import { Text } from '../primitives/text';
+import { useAnnouncement } from './use-announcement';
 
 const TONE_ICONS: Record<Tone, LucideIcon> = {
     neutral: Info,
@@ -63,6 +64,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
     const { foreground, background } = TONE_COLORS[tone];
     const cardBackground = tone === 'neutral' ? 'surface' : background;
+    useAnnouncement(tone === 'danger' && typeof message === 'string' ? message : undefined);
     return (
         <View
             role={tone === 'danger' ? 'alert' : undefined}
@@ -88,6 +90,10 @@ export function Banner({
     message: string;
     icon?: LucideIcon;
 }): ReactElement {
+    // `message` can hold a running time, which must not be spoken every second.
+    const [initialMessage] = useState(message);
+    useAnnouncement(initialMessage);
+
     return (
         <HStack role="alert" gap={2} style={styles.banner}>
             <Icon icon={icon} size={18} color="onAccent" />

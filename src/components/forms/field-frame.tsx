@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useAnnouncement } from '../feedback/use-announcement';
 import { VStack } from '../primitives/stack';
 import { Text } from '../primitives/text';
 
@@ -16,6 +17,7 @@ export interface FieldFrameProps {
 }
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+    useAnnouncement(message);
     if (!message) return null;
     return (
         <Text role="alert" variant="detail" color="danger" style={styles.text}>

@@ -3,7 +3,7 @@ import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
@@ -53,10 +53,13 @@ export function SliderRow({
     const { t } = useTranslation();
     const { colors } = useUnistyles().theme;
     const [draggedValue, setDraggedValue] = useState<number | null>(null);
+    // A ref, because the first movement can arrive before the start of the drag has rendered.
+    const isDraggingRef = useRef(false);
     const displayedValue = draggedValue ?? value;
     const valueText = formatValue(displayedValue);
 
     function commitValue(nextValue: number): void {
+        isDraggingRef.current = false;
         setDraggedValue(null);
         onSlide?.(null);
         onChange(round(clamp(nextValue, min, max), VALUE_PRECISION));
@@ -64,7 +67,7 @@ export function SliderRow({
 
     function handleValueChange(nextValue: number): void {
         // A screen reader's increment arrives without a drag.
-        if (draggedValue === null) return commitValue(nextValue);
+        if (!isDraggingRef.current) return commitValue(nextValue);
         setDraggedValue(nextValue);
         onSlide?.(nextValue);
     }
@@ -102,7 +105,7 @@ export function SliderRow({
                     minimumTrackTintColor={colors.text}
                     maximumTrackTintColor={colors.hairline}
                     thumbTintColor={colors.text}
-                    onSlidingStart={() => setDraggedValue(value)}
+                    onSlidingStart={() => (isDraggingRef.current = true)}
                     onValueChange={handleValueChange}
                     onSlidingComplete={commitValue}
                     style={SLIDER_STYLE}

@@ -8,6 +8,7 @@ import { create } from 'zustand';
 import { Button } from '../buttons/button';
 import { VStack } from '../primitives/stack';
 import { Text } from '../primitives/text';
+import { useModalRegistration } from './modal-background';
 import { useAndroidBack } from './use-android-back';
 
 const styles = StyleSheet.create((theme) => ({
@@ -63,6 +64,7 @@ function ConfirmationDialog({ confirmation }: { confirmation: Confirmation }): R
     } = confirmation;
     const cancelConfirmation = (): void => settleConfirmation(false);
     useAndroidBack(cancelConfirmation);
+    useModalRegistration();
     return (
         <View
             role="alertdialog"

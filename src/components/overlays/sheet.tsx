@@ -19,6 +19,7 @@ import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { IconButton } from '../buttons/icon-button';
 import { CardHeading } from '../layout/headings';
+import { useModalRegistration } from './modal-background';
 import { useAndroidBack } from './use-android-back';
 
 const ANIMATION_CONFIG = { duration: 220 };
@@ -86,6 +87,7 @@ function SheetPanel({ isOpen, onClose, title, subtitle, children }: SheetProps):
     const insets = useSafeAreaInsets();
     const sheetRef = useRef<BottomSheet>(null);
     useAndroidBack(onClose);
+    useModalRegistration();
 
     useEffect(() => {
         Keyboard.dismiss();

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnistyles } from 'react-native-unistyles';
 import { create } from 'zustand';
 
+import { useAnnouncement } from '../feedback/use-announcement';
 import { Text } from '../primitives/text';
 
 const TOAST_DURATION_MS = 4000;
@@ -28,6 +29,7 @@ export function ToastHost(): ReactElement | null {
     const toast = useToastStore((state) => state.toast);
     const { theme } = useUnistyles();
     const insets = useSafeAreaInsets();
+    useAnnouncement(toast?.message);
     if (toast === null) return null;
     return (
         <Portal key={toast.id}>

@@ -1,24 +1,17 @@
 import type { ReactElement } from 'react';
-import {
-    Text as NativeText,
-    type TextProps as NativeTextProps,
-    type TextStyle,
-} from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { getMaxFontScale, type ColorName, type TextVariant } from '@/theme/tokens';
 
 type TextAlign = 'auto' | 'left' | 'center' | 'right';
 
-/** React Native accepts the string form but types only the array, which Unistyles reads as breakpoints. */
-const TABULAR_NUMERALS = 'tabular-nums' as unknown as TextStyle['fontVariant'];
-
 const styles = StyleSheet.create((theme) => ({
     text: (variant: TextVariant, color: ColorName, align: TextAlign, isTabular: boolean) => ({
         ...theme.typography[variant],
         color: theme.colors[color],
         textAlign: align,
-        fontVariant: isTabular ? TABULAR_NUMERALS : undefined,
+        fontVariant: isTabular ? ['tabular-nums' as const] : undefined,
         flexShrink: 1,
     }),
 }));

@@ -9,7 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { UnistylesRuntime } from 'react-native-unistyles';
 
-import { ConfirmationHost, ToastHost } from '@/components';
+import { ConfirmationHost, ModalBackground, ToastHost } from '@/components';
 import { usePreference } from '@/hooks/use-preferences';
 import { i18n } from '@/locale';
 import { createNavigationTheme, createPaperTheme } from '@/theme/library-themes';
@@ -41,7 +41,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactElement {
                     <ThemeProvider value={navigationTheme}>
                         <PaperProvider theme={paperTheme}>
                             <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-                            {children}
+                            <ModalBackground>{children}</ModalBackground>
                             <ConfirmationHost />
                             <ToastHost />
                         </PaperProvider>
