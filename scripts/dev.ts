@@ -17,7 +17,7 @@ const { result } = concurrently(
         },
         {
             name: 'seed',
-            command: `wait-on --timeout 60s http-get://${API_ADDRESS}/health && tsx dev/seed/index.ts --url http://${API_ADDRESS}`,
+            command: `wait-on --timeout 60s http-get://${API_ADDRESS}/health && tsx dev/seed/index.ts --if-empty --url http://${API_ADDRESS}`,
         },
         { name: 'app', command: 'expo start dev --dev-client --scheme firstlot' },
     ],

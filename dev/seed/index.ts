@@ -30,14 +30,28 @@ function ignoreExistingAccount(error: unknown): void {
     if (!hasErrorCode(error, 'email_taken')) throw error;
 }
 
+async function countStables(apiUrl: string): Promise<number> {
+    const response = await fetch(`${apiUrl}/dev/stables/count`);
+    if (!response.ok) {
+        throw new Error(`GET /dev/stables/count failed with status ${response.status}`);
+    }
+    return (await response.json()) as number;
+}
+
 async function main(): Promise<void> {
-    const { values } = parseArgs({ options: { url: { type: 'string' } } });
-    if (!values.url) throw new Error('Usage: tsx dev/seed/index.ts --url URL');
+    const { values } = parseArgs({
+        options: { url: { type: 'string' }, 'if-empty': { type: 'boolean' } },
+    });
+    if (!values.url) throw new Error('Usage: tsx dev/seed/index.ts --url URL [--if-empty]');
     const apiUrl = parseApiUrl(values.url);
     try {
         await signIn(apiUrl, DEMO_ACCOUNTS.trainer);
     } catch (error) {
         if (!hasErrorCode(error, 'invalid_credentials')) throw error;
+        if (values['if-empty'] && (await countStables(apiUrl)) > 0) {
+            console.log('The database already has a stable, so the demo stable is not created.');
+            return;
+        }
         await seedDemoStable(apiUrl).catch(ignoreExistingAccount);
     }
     const { email, password } = DEMO_ACCOUNTS.trainer;

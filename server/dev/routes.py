@@ -1,6 +1,7 @@
-"""Unauthenticated routes that inspect and control the fakes."""
+"""Unauthenticated routes that control the fakes and support the seed."""
 
 from fastapi import APIRouter
+from sqlalchemy import func, select
 
 from dev.fakes.faults import FaultMode
 from dev.fakes.mail import InboxMessage
@@ -11,6 +12,7 @@ from firstlot.kit.errors import ApiError, ErrorCode
 from firstlot.kit.schemas import PathId, Schema
 from firstlot.plans.schemas import Entitlement, PlanId, PlanStatus
 from firstlot.plans.service import set_plan
+from firstlot.stables.models import Stable
 
 
 class Faults(Schema):
@@ -34,6 +36,10 @@ def create_dev_router(fakes: Fakes) -> APIRouter:
     async def set_faults(body: Faults) -> None:
         fakes.weather.mode = body.weather
         fakes.mailer.mode = body.mail
+
+    @router.get("/stables/count")
+    def count_stables(db: Database) -> int:
+        return db.execute(select(func.count(Stable.id))).scalar_one()
 
     @router.put("/stables/{id}/plan")
     def set_stable_plan(db: Database, stable_id: PathId, body: PlanUpdate) -> Entitlement:

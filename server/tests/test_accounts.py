@@ -46,6 +46,11 @@ class TestLogIn:
 
         assert [item["stableId"] for item in memberships] == [trainer.stable_id]
 
+    def test_ignores_the_unicode_form_of_the_password(self, api):
+        sign_up(api, password="caf\u00e9 au lait")
+
+        assert api.log_in("trainer@example.com", "cafe\u0301 au lait").status_code == 200
+
     def test_answers_a_wrong_password_like_an_unknown_email(self, api, trainer):
         wrong_password = api.log_in(trainer.email, "wrong")
         unknown_email = api.log_in("unknown@example.com")

@@ -12,6 +12,15 @@ def test_name_is_unique_ignoring_case_and_spaces(trainer, name):
     assert get_error(response) == "duplicate_name name"
 
 
+@pytest.mark.parametrize("name", ["Zo\u00eb\u2019s Gift", "Zoe\u0308's Gift"])
+def test_name_is_unique_across_keyboards(trainer, name):
+    trainer.create_horse(name="Zo\u00eb's Gift")
+
+    response = trainer.post("/horses", create_horse_body(name=name))
+
+    assert get_error(response) == "duplicate_name name"
+
+
 def test_rename_refuses_a_duplicate(trainer, horse_id):
     trainer.create_horse(name="Sea Mist")
 

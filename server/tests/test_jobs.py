@@ -30,6 +30,16 @@ def test_mail_is_sent_when_the_service_recovers(api, settings, trainer, fakes, m
     assert (len(fakes.mailer.list_messages(EMAIL)), api.count_rows(Job)) == (1, 0)
 
 
+def test_unsent_reset_mail_is_deleted_with_the_account(api, fakes):
+    user = api.create_user()
+    fakes.mailer.mode = "fail"
+    user.post("/auth/password-reset", {"email": user.email})
+
+    user.delete("/account")
+
+    assert api.count_rows(Job) == 0
+
+
 @pytest.mark.usefixtures("failed_job")
 class TestFailedJob:
     def test_is_not_retried_before_it_is_due(self, api):
@@ -50,6 +60,16 @@ class TestFailedJob:
         api.retry_jobs()
 
         assert (fakes.mailer.list_messages(), api.count_rows(Job)) == ([], 0)
+
+    def test_is_deleted_with_the_stable(self, api, trainer):
+        trainer.delete("/account")
+
+        assert api.count_rows(Job) == 0
+
+    def test_is_deleted_when_the_invite_is_revoked(self, api, trainer):
+        trainer.post(f"/memberships/{trainer.invite(EMAIL)['id']}/revoke")
+
+        assert api.count_rows(Job) == 0
 
     def test_is_run_by_one_of_several_workers(self, api, db, fakes):
         db.execute(update(Job).values(due_at=get_current_time()))

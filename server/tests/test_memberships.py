@@ -5,7 +5,7 @@ from sqlalchemy import update
 
 from firstlot.kit.models import get_current_time
 from firstlot.models import Membership
-from tests.support.actor import get_error, get_json
+from tests.support.actor import create_hrv_body, get_error, get_json
 
 EMAIL = "invited@example.com"
 
@@ -143,6 +143,28 @@ class TestRevoke:
         redeem_code(jockey, api.get_code(jockey.email))
 
         assert jockey.get(f"/sessions/{session['id']}").status_code == 200
+
+    def test_another_account_does_not_inherit_the_history(self, api, trainer, jockey, horse_id):
+        jockey.create_session(horse_id)
+        jockey.post("/hrv-readings", create_hrv_body(horse_id))
+        trainer.revoke(jockey)
+        trainer.invite(jockey.email)
+        successor = api.create_user()
+        successor.stable_id = trainer.stable_id
+
+        redeem_code(successor, api.get_code(jockey.email))
+
+        page = successor.sync()
+        assert (page["sessions"], page["hrvReadings"]) == ([], [])
+
+    def test_jockey_who_rejoins_by_another_address_can_upload(self, api, trainer, jockey, horse_id):
+        trainer.revoke(jockey)
+        invite = trainer.invite(EMAIL)
+        redeem_code(jockey, api.get_code(EMAIL))
+
+        session = jockey.create_session(horse_id, riderId=jockey.membership_id)
+
+        assert session["riderId"] == invite["id"]
 
 
 def test_assigning_a_horse_twice_lists_it_once(trainer, jockey, horse_id):

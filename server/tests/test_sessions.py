@@ -69,6 +69,13 @@ class TestUpload:
 
         assert trainer.create_session(horse_id, riderId=jockey.membership_id)["riderId"] is None
 
+    def test_accepts_a_session_of_a_phone_whose_clock_was_reset(self, trainer, body):
+        times = {"startedAt": "1970-01-01T00:05:00Z", "endedAt": "1970-01-01T00:15:00Z"}
+
+        response = trainer.post("/sessions", body | times | {"localDate": "1969-12-31"})
+
+        assert response.status_code == 201
+
     def test_drops_a_rider_of_another_stable(self, api, trainer, horse_id):
         session = trainer.create_session(horse_id, riderId=api.create_trainer().membership_id)
 

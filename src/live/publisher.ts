@@ -21,6 +21,7 @@ export function startLivePublisher(
                 sessionId: runningSessionId,
                 horseId: setup.horseId,
                 trackId: setup.trackId,
+                riderName: setup.riderName,
             };
             const publisher = createSessionPublisher(dependencies, recorder, setup.stableId, start);
             active = { sessionId: runningSessionId, publisher };

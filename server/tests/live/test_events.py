@@ -14,6 +14,17 @@ def test_viewer_receives_the_metrics_with_names(trainer, rider, viewer):
     assert (session["horseName"], session["riderName"]) == ("Midnight Ledger", "Demo Jockey")
 
 
+@pytest.mark.parametrize(("role", "expected"), [("trainer", "Chosen"), ("jockey", "Demo Jockey")])
+def test_only_a_trainer_names_the_rider(request, connect, horse_id, viewer, role, expected):
+    phone = connect(request.getfixturevalue(role), "publish")
+    start = create_start_body(horse_id) | {"riderName": "Chosen"}
+
+    phone.send_event("session:start", start)
+    phone.send_metrics(start["sessionId"])
+
+    assert viewer.receive_state()["sessions"][0]["riderName"] == expected
+
+
 def test_update_omits_unchanged_progress(horse_id, rider, viewer):
     session_id = rider.start_session(horse_id, create_progress())["sessionId"]
 

@@ -26,7 +26,7 @@ def send_reset_code(db: Session, settings: Settings, email: str) -> None:
     user.reset_code_digest = compute_digest(settings.signing_secret, code)
     user.reset_code_expires_at = get_current_time() + RESET_CODE_LIFETIME
     mail = create_password_reset_mail(to=user.email, code=code, lifetime=RESET_CODE_LIFETIME)
-    enqueue_mail(db, mail, expires_at=user.reset_code_expires_at)
+    enqueue_mail(db, user, mail, expires_at=user.reset_code_expires_at)
 
 
 def _is_code_valid(user: User, code_digest: str) -> bool:

@@ -1,3 +1,4 @@
+import unicodedata
 from threading import Semaphore
 
 from passlib.context import CryptContext
@@ -9,9 +10,14 @@ _context = CryptContext(schemes=["argon2"])
 _semaphore = Semaphore(MAX_CONCURRENT_HASHES)
 
 
+def _normalize_password(password: str) -> str:
+    """Keyboards encode an accented letter in different ways."""
+    return unicodedata.normalize("NFKC", password)
+
+
 def hash_password(password: str) -> str:
     with _semaphore:
-        return _context.hash(password)
+        return _context.hash(_normalize_password(password))
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
@@ -20,4 +26,4 @@ def verify_password(password: str, password_hash: str | None) -> bool:
         if password_hash is None:
             _context.dummy_verify()
             return False
-        return _context.verify(password, password_hash)
+        return _context.verify(_normalize_password(password), password_hash)

@@ -1,3 +1,4 @@
+import re
 import unicodedata
 from pathlib import Path
 
@@ -22,6 +23,9 @@ from firstlot.sync.records import (
     save_record,
     select_staff_records,
 )
+
+# iOS types a curly apostrophe where Android types a straight one.
+CURLY_APOSTROPHES = re.compile("[\u2018\u2019]")
 
 
 def select_visible_horses(access: Access) -> Select[Horse]:
@@ -77,7 +81,7 @@ def require_writable_horse(horse: Horse) -> None:
 
 
 def _reserve_name(db: Session, access: Access, horse: Horse, name: str) -> None:
-    normalized_name = unicodedata.normalize("NFKC", name).casefold()
+    normalized_name = CURLY_APOSTROPHES.sub("'", unicodedata.normalize("NFKC", name).casefold())
     duplicates = select_visible_horses(access).where(
         Horse.normalized_name == normalized_name, Horse.id != horse.id
     )

@@ -18,7 +18,13 @@ class JobEnqueued:
 
 
 def enqueue_job(
-    db: Session, kind: str, payload: JsonObject, *, expires_at: datetime | None = None
+    db: Session,
+    kind: str,
+    payload: JsonObject,
+    *,
+    expires_at: datetime | None = None,
+    user_id: str | None = None,
+    membership_id: str | None = None,
 ) -> None:
     """Store a job in the caller's transaction. It runs at least once, so it must be idempotent."""
     job = Job(
@@ -27,6 +33,8 @@ def enqueue_job(
         payload=payload,
         due_at=get_current_time(),
         expires_at=expires_at,
+        user_id=user_id,
+        membership_id=membership_id,
     )
     db.add(job)
     publish_event(db, JobEnqueued(job.id))

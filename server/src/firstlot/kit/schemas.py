@@ -18,7 +18,8 @@ from pydantic.alias_generators import to_camel
 
 MAX_NAME_LENGTH = 80
 MAX_NOTES_LENGTH = 10_000
-MIN_YEAR = 2000
+# A phone whose clock has been reset records at the Unix epoch, which is 1969 west of Greenwich.
+MIN_YEAR = 1969
 MAX_YEAR = 2100
 
 

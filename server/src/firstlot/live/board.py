@@ -42,10 +42,11 @@ class LiveBoard:
         if record is not None:
             _require_rider(client, record)
         else:
+            chosen_name = start.rider_name if client.is_trainer else None
             record = LiveRecord(
                 start=start,
                 rider_id=client.membership_id,
-                rider_name=client.display_name,
+                rider_name=chosen_name or client.display_name,
                 horse_name=horse_name,
                 updated_at_s=time.time(),
             )

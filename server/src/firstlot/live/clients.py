@@ -24,6 +24,7 @@ class LiveClient:
     stable_id: str
     membership_id: str
     display_name: str | None
+    is_trainer: bool
     is_viewer: bool
     # The session that this connection has announced.
     record: LiveRecord | None = None
@@ -42,6 +43,7 @@ def authenticate_client(db: Session, settings: Settings, auth: LiveAuth) -> Live
         stable_id=auth.stable_id,
         membership_id=access.membership.id,
         display_name=access.membership.display_name,
+        is_trainer=access.role == "trainer",
         is_viewer=is_viewer,
     )
 

@@ -20,6 +20,8 @@ MAX_TOKEN_LENGTH = 1_000
 MAX_TRACE_POINTS = 250
 MAX_SECTIONALS = 30
 MAX_SENSORS = 5
+# An invited rider is named by their e-mail address.
+MAX_RIDER_NAME_LENGTH = 254
 
 RecentSectionals = Annotated[list[Sectional], Field(max_length=MAX_SECTIONALS)]
 
@@ -82,6 +84,11 @@ class LiveStart(Schema):
     session_id: Id
     horse_id: Id
     track_id: Id | None
+    rider_name: str | None = Field(
+        default=None,
+        max_length=MAX_RIDER_NAME_LENGTH,
+        description="The rider whom a trainer records. A jockey is shown under their own name.",
+    )
 
 
 class LiveMetricsMessage(Schema):

@@ -53,7 +53,7 @@ def _convert_errors() -> Iterator[None]:
         field = ".".join(map(str, first_error["loc"]))
         raise ApiError(ErrorCode.VALIDATION_FAILED, first_error["msg"], field=field) from error
     except (SQLAlchemyError, RedisError) as error:
-        logger.warning("Live event failed: %r", error)
+        logger.warning("Live event failed", exc_info=error)
         raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "The event can be retried") from error
 
 

@@ -14,6 +14,7 @@ from firstlot.mail.templates import create_invite_mail
 from firstlot.memberships import schemas
 from firstlot.memberships.models import Membership
 from firstlot.memberships.service import (
+    anonymize_history,
     get_managed_membership,
     select_visible_memberships,
     set_display_name,
@@ -39,7 +40,7 @@ def _send_invite(db: Session, settings: Settings, access: Access, membership: Me
         code=code,
         lifetime=INVITE_LIFETIME,
     )
-    enqueue_mail(db, mail, expires_at=membership.invite_expires_at)
+    enqueue_mail(db, membership, mail, expires_at=membership.invite_expires_at)
 
 
 def invite_members(
@@ -104,6 +105,9 @@ def redeem_invite(
     if db.scalar(active_membership) is not None:
         message = "The account is already a member of this stable"
         raise ApiError(ErrorCode.ALREADY_MEMBER, message, field="code")
+    if membership.user_id not in (None, user.id):
+        # A former member's address was invited again, and another account has the code.
+        anonymize_history(db, membership)
     membership.user_id = user.id
     membership.status = "active"
     membership.invite_code_digest = None

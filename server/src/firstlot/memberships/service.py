@@ -7,8 +7,10 @@ from firstlot.access import Access, lock_stable, reset_access
 from firstlot.accounts.models import User
 from firstlot.horses.models import Horse
 from firstlot.horses.service import select_visible_horses
+from firstlot.hrv_readings.models import HrvReading
 from firstlot.kit.errors import ApiError, ErrorCode
 from firstlot.kit.models import get_current_time
+from firstlot.mail.service import delete_unsent_mail
 from firstlot.memberships import schemas
 from firstlot.memberships.models import HorseAssignment, Membership
 from firstlot.reports.recipients import remove_recipient
@@ -96,16 +98,23 @@ def revoke_membership(db: Session, access: Access, membership_id: str) -> schema
     membership.status = "revoked"
     membership.invite_code_digest = None
     membership.invite_expires_at = None
+    delete_unsent_mail(db, membership)
     set_horses(db, membership, set())
     reset_access(db, membership)
     save_record(db, access.stable, membership)
     return schemas.Membership.model_validate(membership)
 
 
+def anonymize_history(db: Session, membership: Membership) -> None:
+    """Remove the member as the rider of their sessions and HRV readings."""
+    stable = membership.stable
+    is_own_session = WorkSession.rider_id == membership.id
+    update_records(db, stable, WorkSession, is_own_session, rider_id=None, rider_name=None)
+    update_records(db, stable, HrvReading, HrvReading.rider_id == membership.id, rider_id=None)
+
+
 def delete_membership(db: Session, membership: Membership) -> None:
     """Remove a deleted account from a stable. Its sessions stay, without a rider."""
-    stable = membership.stable
     set_horses(db, membership, set())
-    is_own = WorkSession.rider_id == membership.id
-    update_records(db, stable, WorkSession, is_own, rider_id=None, rider_name=None)
-    delete_records(db, stable, Membership, Membership.id == membership.id)
+    anonymize_history(db, membership)
+    delete_records(db, membership.stable, Membership, Membership.id == membership.id)

@@ -102,7 +102,7 @@ def _enqueue_report_mail(db: Session, report: Report, horse: Horse, owner: Membe
         horse_name=horse.name,
         has_joined=has_joined,
     )
-    enqueue_mail(db, mail, expires_at=report.published_at + MAIL_RETRY_PERIOD)
+    enqueue_mail(db, owner, mail, expires_at=report.published_at + MAIL_RETRY_PERIOD)
 
 
 def publish_report(db: Session, access: Access, body: schemas.ReportCreate) -> schemas.Report:

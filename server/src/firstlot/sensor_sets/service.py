@@ -55,12 +55,8 @@ def update_sensor_set(
 
 
 def delete_sensor_set(db: Session, access: Access, sensor_set_id: str) -> None:
-    if (
-        find_undeleted_record(
-            db, access, SensorSet, select_visible_sensor_sets(access), sensor_set_id
-        )
-        is None
-    ):
+    visible = select_visible_sensor_sets(access)
+    if find_undeleted_record(db, access, SensorSet, visible, sensor_set_id) is None:
         return
     is_in_set = Sensor.sensor_set_id == sensor_set_id
     update_records(db, access.stable, Sensor, is_in_set, sensor_set_id=None)

@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session
 
 from firstlot.access import Access
 from firstlot.horses.service import get_referenced_horse, require_writable_horse
+from firstlot.memberships.models import Membership
 from firstlot.sessions import schemas
 from firstlot.sessions.columns import (
     DEGREE_SCALE,
@@ -42,6 +43,15 @@ def _get_start_position(body: schemas.SessionCreate) -> Coordinate | None:
     )
 
 
+def _resolve_rider_id(db: Session, access: Access, rider_id: str | None) -> str | None:
+    """A jockey's session defaults to their membership, which also replaces their earlier one."""
+    if access.role != "jockey":
+        return rider_id
+    rider = db.get(Membership, rider_id) if rider_id else None
+    is_caller = rider is None or rider.user_id == access.membership.user_id
+    return access.membership.id if is_caller else rider_id
+
+
 def _store_session(db: Session, access: Access, body: schemas.SessionCreate) -> WorkSession:
     horse = get_referenced_horse(db, access, body.horse_id)
     if body.entry_method == "manual":
@@ -49,8 +59,7 @@ def _store_session(db: Session, access: Access, body: schemas.SessionCreate) -> 
     session = WorkSession(**body.model_dump(exclude={"metrics", *RECORDING_FIELDS}))
     session.track_id = resolve_reference(db, access, Track, body.track_id)
     session.recording = _create_recording(body)
-    default_rider_id = access.membership.id if access.role == "jockey" else None
-    set_rider(db, access, session, body.rider_id or default_rider_id)
+    set_rider(db, access, session, _resolve_rider_id(db, access, body.rider_id))
     apply_weather(session, body.metrics, body.breakdown)
     request_weather(db, session, _get_start_position(body))
     save_record(db, access.stable, session)

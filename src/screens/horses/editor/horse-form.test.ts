@@ -29,3 +29,10 @@ test.each([
 ])('a new horse in %s is foaled in the %s hemisphere', (country, expected) => {
     expect(getInitialValues(null, { country }).foalingHemisphere).toBe(expected);
 });
+
+test('a name that differs only in the form of its apostrophe is a duplicate', () => {
+    const stableSchema = createHorseSchema([{ name: "King's Gift", archived: false }], 2027);
+    const values = { ...getInitialValues(null, { country: 'AU' }), name: 'King\u2019s Gift' };
+
+    expect(stableSchema.safeParse(values).error.issues[0].path).toEqual(['name']);
+});

@@ -27,8 +27,12 @@ function collapseSpaces(name: string): string {
     return name.trim().replace(/\s+/g, ' ');
 }
 
+/** Matches the server's comparison. iOS types a curly apostrophe, and Android a straight one. */
 function getComparableName(name: string): string {
-    return collapseSpaces(name).normalize('NFKC').toLowerCase();
+    return collapseSpaces(name)
+        .normalize('NFKC')
+        .toLowerCase()
+        .replace(/[\u2018\u2019]/g, "'");
 }
 
 export function createHorseSchema(
