@@ -8,6 +8,7 @@ import { createEmitter } from '@/services/emitter';
 import type { Unsubscribe } from '@/services/types';
 
 import { type AccountState, createAccountStore, SIGNED_OUT_STATE } from './account-store';
+import { startTokenRevoker } from './token-revoker';
 
 /** The signed-in user and their memberships. A method that returns a promise needs the server. */
 export interface Account {
@@ -17,7 +18,7 @@ export interface Account {
     getToken(): Promise<string | null>;
     signUp(body: Schemas['SignUpRequest']): Promise<void>;
     signIn(body: Schemas['LoginRequest']): Promise<void>;
-    /** Works offline too, but can then not revoke the token. The outboxes are kept. */
+    /** Works offline too: the token is revoked on reconnection. The outboxes are kept. */
     signOut(): Promise<void>;
     requestPasswordReset(email: string): Promise<void>;
     /** Sets the password and signs in. */
@@ -36,8 +37,9 @@ type AccountServices = Pick<Services, 'network' | 'secureStorage' | 'storage'>;
 export function createAccount({ network, secureStorage, storage }: AccountServices): Account {
     const store = createAccountStore(storage);
     const deletionEmitter = createEmitter<string>();
-    const connection = { baseUrl: network.apiUrl, fetch: network.fetch };
-    const api = createApiClient({ ...connection, getToken, onUnauthorized });
+    const tokenRevoker = startTokenRevoker({ network, secureStorage });
+    const { apiUrl: baseUrl, fetch } = network;
+    const api = createApiClient({ baseUrl, fetch, getToken, onUnauthorized });
     let cachedToken: string | null = null;
 
     async function getToken(): Promise<string | null> {
@@ -108,9 +110,9 @@ export function createAccount({ network, secureStorage, storage }: AccountServic
         async signOut() {
             const token = await getToken();
             await forgetUser();
-            const tokenApi = createApiClient({ ...connection, getToken: async () => token });
-            // Not awaited: the user is signed out on this phone whether or not the server answers.
-            tokenApi.POST('/auth/logout').catch(() => undefined);
+            if (token !== null) {
+                await tokenRevoker.enqueueToken(token);
+            }
         },
         async requestPasswordReset(email) {
             await unwrapResponse(api.POST('/auth/password-reset', { body: { email } }));

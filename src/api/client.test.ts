@@ -44,6 +44,12 @@ test.each([200, 404])(
     },
 );
 
+test('an empty 200 is not a success', async () => {
+    await expect(getAccount(async () => new Response(''))).rejects.toMatchObject({
+        kind: 'server',
+    });
+});
+
 test.each([
     ['headers', (_request, { signal }) => waitForAbort(signal)],
     ['body', async (_request, { signal }) => ({ text: () => waitForAbort(signal) })],

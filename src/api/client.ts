@@ -11,11 +11,14 @@ interface ApiClientOptions {
     baseUrl: string;
     fetch: typeof fetch;
     getToken(): Promise<string | null>;
-    /** Called on a 401, with the token that the request carried. */
+    /** Called on a 401 from the API, with the token that the request carried. */
     onUnauthorized?(token: string | null): void;
 }
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+const STATUS_NO_CONTENT = 204;
+const RETRY_AFTER_HEADER = 'Retry-After';
 
 const errorBodySchema = z.object({
     code: z.custom<ErrorCode>((code) => typeof code === 'string'),
@@ -37,7 +40,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
             }
             const timeoutMs = request.timeoutMs ?? REQUEST_TIMEOUT_MS;
             const response = await fetchWithTimeout(options.fetch, request, timeoutMs);
-            if (response.status === 401) {
+            if (response.status === 401 && (await hasErrorBody(response))) {
                 options.onUnauthorized?.(token);
             }
             return response;
@@ -54,17 +57,33 @@ export async function unwrapResponse<Data>(
             ? new ApiError('server', 'The response body is not JSON', { cause })
             : cause;
     });
-    if (response.ok) {
+    const { status } = response;
+    if (response.ok && (data !== undefined || status === STATUS_NO_CONTENT)) {
         return data as Data;
     }
 
-    const { status } = response;
+    const options = { status, retryAfterMs: getRetryAfterMs(response) };
     const body = errorBodySchema.safeParse(error);
     if (!body.success) {
-        throw new ApiError('server', `Status ${status} without an API error body`, { status });
+        throw new ApiError('server', `Status ${status} without an API body`, options);
     }
     const { message, code, fieldErrors } = body.data;
-    throw new ApiError(classifyStatus(status), message, { status, code, fieldErrors });
+    throw new ApiError(classifyStatus(status), message, { ...options, code, fieldErrors });
+}
+
+/** False for a response of a proxy or a Wi-Fi login page. */
+async function hasErrorBody(response: Response): Promise<boolean> {
+    const body: unknown = await response
+        .clone()
+        .json()
+        .catch(() => null);
+    return errorBodySchema.safeParse(body).success;
+}
+
+/** Ignores the header's date form, because the phone's clock can be wrong. */
+function getRetryAfterMs({ headers }: Response): number {
+    const delayS = Number(headers.get(RETRY_AFTER_HEADER));
+    return delayS > 0 ? delayS * 1000 : 0;
 }
 
 function classifyStatus(status: number): ApiErrorKind {
@@ -86,7 +105,10 @@ async function fetchWithTimeout(
     try {
         const response = await sendRequest(request, { signal: controller.signal });
         const body = await response.text();
-        return new Response(body === '' ? null : body, { status: response.status });
+        return new Response(body === '' ? null : body, {
+            status: response.status,
+            headers: { [RETRY_AFTER_HEADER]: response.headers.get(RETRY_AFTER_HEADER) ?? '0' },
+        });
     } catch (cause) {
         const description = `${request.method} ${request.url}`;
         throw controller.signal.aborted

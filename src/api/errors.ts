@@ -5,7 +5,7 @@ export type FieldError = Schemas['FieldError'];
 /**
  * - `network`, `timeout`: no response arrived, so the server may or may not have acted.
  * - `server`: a 5xx, a 429, or a response that did not come from the API, such as a Wi-Fi login page.
- * - `unauthorized`: a 401.
+ * - `unauthorized`: a 401 from the API.
  * - `refused`: any other 4xx. The same request would be refused again.
  */
 export type ApiErrorKind = 'network' | 'timeout' | 'server' | 'unauthorized' | 'refused';
@@ -14,6 +14,7 @@ interface ApiErrorOptions {
     status?: number;
     code?: ErrorCode;
     fieldErrors?: FieldError[];
+    retryAfterMs?: number;
     cause?: unknown;
 }
 
@@ -23,6 +24,8 @@ export class ApiError extends Error {
     /** Set when the API sent an error body. */
     readonly code: ErrorCode | null;
     readonly fieldErrors: FieldError[];
+    /** The delay that the `Retry-After` header asks for, or 0. */
+    readonly retryAfterMs: number;
 
     constructor(kind: ApiErrorKind, message: string, options: ApiErrorOptions = {}) {
         super(message, { cause: options.cause });
@@ -31,6 +34,7 @@ export class ApiError extends Error {
         this.status = options.status ?? null;
         this.code = options.code ?? null;
         this.fieldErrors = options.fieldErrors ?? [];
+        this.retryAfterMs = options.retryAfterMs ?? 0;
     }
 }
 

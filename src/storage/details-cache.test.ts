@@ -32,6 +32,12 @@ test.each([{ trim: { startTimeMs: 0, endTimeMs: 1 } }, { weather: { tempC: 20 } 
     },
 );
 
+test('closing times to a new finish line invalidate the details', () => {
+    const metrics = { ...SESSION.metrics, closingTimes: [{ distanceM: 200, rawS: 11.9 }] };
+
+    expect(createFilledCache().cache.get({ ...SESSION, metrics })).toBeNull();
+});
+
 test('a change of notes keeps the details', () => {
     const { cache } = createFilledCache();
 

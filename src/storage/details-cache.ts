@@ -25,9 +25,15 @@ export const MAX_CACHED_DETAILS = 30;
 
 const ENTRIES_KEY = 'entries';
 
-/** Identifies the state of a session's details: only a trim or the weather changes them. */
+/** Identifies the state of a session's details: a trim, the finish line or the weather changes them. */
 export function getDetailsVersion({ trim, weather, metrics }: Session): string {
-    return JSON.stringify([trim?.startTimeMs, trim?.endTimeMs, weather, metrics.metricsVersion]);
+    return JSON.stringify([
+        trim?.startTimeMs,
+        trim?.endTimeMs,
+        metrics.closingTimes.map(({ rawS }) => rawS),
+        weather,
+        metrics.metricsVersion,
+    ]);
 }
 
 export function createDetailsCache(getStore: () => KeyValueStore): DetailsCache {

@@ -98,7 +98,12 @@ export function createStableActions(options: StableActionsOptions): StableAction
     ): string {
         const id = services.random.createId();
         const record = { ...defaults, ...omitBy(input, isUndefined), id, revision: LOCAL_REVISION };
-        repository.outbox.enqueueCreation(resource, record as unknown as WritableRecord<Name>);
+        const horse = 'horseId' in input ? repository.get('horses', String(input.horseId)) : null;
+        repository.outbox.enqueueCreation(
+            resource,
+            record as unknown as WritableRecord<Name>,
+            horse?.name,
+        );
         onEnqueue();
         return id;
     }

@@ -5,6 +5,7 @@ import type { Repository } from './repository';
 const FOREIGN_KEYS: Record<string, WritableResource> = {
     horseId: 'horses',
     trackId: 'tracks',
+    defaultTrackId: 'tracks',
     sensorSetId: 'sensorSets',
 };
 

@@ -37,6 +37,8 @@ export interface OutboxEntry<Name extends WritableResource = WritableResource> {
      * so after a lost response only an update can deliver these fields.
      */
     changes: ChangeTypes[Name] | null;
+    /** The name of the horse of `created`, for when that horse is no longer on the phone. */
+    horseName?: string;
     isDeleted: boolean;
     refusal: Refusal | null;
 }

@@ -15,6 +15,7 @@ export interface Outbox {
     enqueueCreation<Name extends WritableResource>(
         resource: Name,
         record: WritableRecord<Name>,
+        horseName?: string,
     ): void;
     enqueueUpdate<Name extends WritableResource>(
         resource: Name,
@@ -83,8 +84,8 @@ export function openOutbox(store: KeyValueStore, onChange: () => void): Outbox {
         list: () => entries,
         find,
         put,
-        enqueueCreation: (resource, record) =>
-            put({ ...createEntry(resource, record.id), created: record }),
+        enqueueCreation: (resource, record, horseName) =>
+            put({ ...createEntry(resource, record.id), created: record, horseName }),
         enqueueUpdate(resource, id, changes) {
             const entry: OutboxEntry = find(resource, id) ?? createEntry(resource, id);
             put({

@@ -102,3 +102,18 @@ test('workload agrees with the sessions after a kill at any write of a page', as
         expect(getWorkloadIds()).toEqual([['session2'], ['session1']]);
     }
 });
+
+test('a reset replaces the records before a screen can render', async () => {
+    const { device } = await createSyncedDevice({ records: RECORDS });
+    const { repository } = device.stable;
+    repository.getServerRecords().updateMetadata({ cursor: null });
+    const horseCounts = new Set();
+    // React renders an external store's change in a microtask.
+    repository.subscribe(() =>
+        queueMicrotask(() => horseCounts.add(repository.list('horses').length)),
+    );
+
+    await device.sync();
+
+    expect([...horseCounts]).toEqual([HORSES.length]);
+});

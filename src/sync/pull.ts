@@ -8,29 +8,36 @@ import { type RecordTypes, type Resource, RESOURCES } from '@/storage/resources'
 import type { ServerRecords } from '@/storage/server-records';
 
 import { throwIfAborted } from './abort';
+import { clearResolvedRefusals } from './refusals';
 import { downloadDetails } from './session-details';
 import type { SyncRun } from './sync-engine';
 
 /** Downloads and stores the next page of changes. */
 export async function pullPage(run: SyncRun): Promise<{ hasMore: boolean }> {
     const { repository } = run;
-    const { cursor } = repository.getServerRecords().getMetadata();
+    const { cursor, stable } = repository.getServerRecords().getMetadata();
     const page = await fetchPage(run, cursor);
     throwIfAborted(run.signal);
 
-    if (page === null || page.isReset) {
-        repository.clearServerRecords();
-        if (page === null || cursor !== null) {
-            run.onAccessChange();
-        }
-    }
     if (page === null) {
+        repository.clearServerRecords();
+        run.onAccessChange();
         return { hasMore: false };
     }
 
-    await refreshStaleDetails(run, page);
+    if (page.isReset) {
+        // No `await` separates this from `storePage`, so that no screen renders an empty stable.
+        repository.clearServerRecords();
+    } else {
+        await refreshStaleDetails(run, page);
+    }
     const nowMs = run.services.clock.getWallTimeMs();
     repository.updateServerRecords((records) => storePage(records, page, nowMs));
+
+    if (page.isReset && cursor !== null) {
+        run.onAccessChange();
+    }
+    clearResolvedRefusals(repository.outbox, page, stable);
     return { hasMore: page.hasMore };
 }
 

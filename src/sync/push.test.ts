@@ -81,6 +81,63 @@ test('an entry that causes a 500 stays pending and does not block the next', asy
     expect(server.records.get('horses', 'b').notes).toBe('Sound');
 });
 
+test("a recording over a proxy's size limit does not block the next change", async () => {
+    const { device, server, actions } = await setUpDevice();
+    server.intercept = ({ route }) =>
+        route === 'POST /sessions' ? new Response('<html></html>', { status: 413 }) : undefined;
+
+    device.enqueueRecording('a');
+    actions.updateHorse('b', { notes: 'Sound' });
+    await device.sync().catch(() => {});
+
+    expect(server.records.get('horses', 'b').notes).toBe('Sound');
+});
+
+test('a 200 with the JSON of a Wi-Fi login page does not remove the entry', async () => {
+    const { device, server, actions, repository } = await setUpDevice();
+    server.intercept = () => Response.json({ captive: true });
+
+    actions.updateHorse('a', { notes: 'Sore' });
+    await device.sync().catch(() => {});
+
+    expect(repository.outbox.list()).toHaveLength(1);
+});
+
+test('a default track is sent after the creation of that track', async () => {
+    const { device, actions, getWrites } = await setUpDevice();
+
+    actions.updateStable({ name: 'Top Yard' });
+    actions.updateStable({
+        defaultTrackId: actions.createTrack({ name: 'Hill', surface: 'turf' }),
+    });
+    await device.sync();
+
+    expect(getWrites().map(({ route }) => route)).toEqual([
+        'POST /tracks',
+        'PATCH /stables/stable',
+    ]);
+});
+
+test('an edit that the creation delivered is not sent again', async () => {
+    const { device, actions, getWrites } = await setUpDevice();
+
+    actions.updateSession(device.enqueueRecording('a'), { notes: 'Hung left' });
+    await device.sync();
+
+    expect(getWrites().map(({ route }) => route)).toEqual(['POST /sessions']);
+});
+
+test('a revoked rider can delete a recording that was never accepted', async () => {
+    const { device, actions, repository, refuseRoute } = await setUpDevice();
+    const id = device.enqueueRecording('a');
+    refuseRoute(`DELETE /sessions/${id}`, 403, 'membership_revoked');
+
+    actions.deleteSession(id);
+    await device.sync();
+
+    expect(repository.outbox.list()).toEqual([]);
+});
+
 test('a session waits for the creation of its horse', async () => {
     const { device, actions, refuseRoute, getWrites } = await setUpDevice();
     refuseRoute('POST /horses', 409, 'duplicate_name');

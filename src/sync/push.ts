@@ -1,17 +1,18 @@
+import isEqual from 'lodash/isEqual';
+
 import { type ApiError, hasErrorCode, isApiError } from '@/api/errors';
-import type { ErrorCode, Session, Stable } from '@/api/types';
+import type { Session, Stable } from '@/api/types';
 import type { Collection, Identified } from '@/storage/collection';
 
 import { throwIfAborted } from './abort';
 import { findPrerequisite } from './dependencies';
 import { isBatteryReport, isEntryOf, type OutboxEntry } from './outbox-entry';
+import { clearHorseConflicts } from './refusals';
 import { sendEntry } from './send-entry';
 import type { SyncRun } from './sync-engine';
 
-const STATUS_INTERNAL_ERROR = 500;
-
-/** Refusals that an accepted change to another record can resolve, by freeing a name or the limit. */
-const CONFLICT_CODES: ErrorCode[] = ['duplicate_name', 'horse_limit_reached'];
+/** Failures that one request can cause: a server fault, or a proxy's filter or size limit. */
+const ENTRY_FAILURE_STATUSES = [400, 403, 413, 500];
 
 /**
  * Sends every entry that is neither refused nor waiting for another.
@@ -37,12 +38,17 @@ export async function pushOutbox(run: SyncRun): Promise<ApiError | null> {
     for (let entry = findNextEntry(); entry !== undefined; entry = findNextEntry()) {
         try {
             await pushEntry(run, entry);
-            retryConflicts(run, entry);
+            if (entry.resource === 'horses') {
+                clearHorseConflicts(repository.outbox);
+            }
         } catch (error) {
             throwIfAborted(run.signal);
             if (isApiError(error, 'refused')) {
                 handleRefusal(run, entry, error);
-            } else if (isApiError(error, 'server') && error.status === STATUS_INTERNAL_ERROR) {
+            } else if (
+                isApiError(error, 'server') &&
+                ENTRY_FAILURE_STATUSES.includes(error.status ?? 0)
+            ) {
                 deferredEntries.add(entry);
                 deferredError = error;
             } else {
@@ -61,9 +67,13 @@ async function pushEntry(run: SyncRun, entry: OutboxEntry): Promise<void> {
         return;
     }
 
-    storeRecord(run, entry, record);
+    // The phone keeps no server record of a stable that the user has left.
+    if (run.canPull()) {
+        storeRecord(run, entry, record);
+        cacheUploadedDetails(run, entry);
+    }
     if (entry.created !== null) {
-        completeCreation(run, entry);
+        completeCreation(run, entry, record);
     } else if (isCurrent(run, entry)) {
         run.repository.outbox.remove(entry);
     }
@@ -87,17 +97,26 @@ function storeRecord(run: SyncRun, { resource }: OutboxEntry, record: Identified
     }
 }
 
-/** The order of the writes lets a crash at any point end in a repeated, idempotent upload. */
-function completeCreation(run: SyncRun, sentEntry: OutboxEntry): void {
-    const { outbox, getServerRecords } = run.repository;
-    const details = outbox.getDetails(sentEntry.recordId);
+function cacheUploadedDetails({ repository }: SyncRun, { recordId, created }: OutboxEntry): void {
+    const details = created && repository.outbox.getDetails(recordId);
     if (details !== null) {
         // Cached for the session as it was recorded, so that weather or a trim makes them stale.
-        getServerRecords().details.put(sentEntry.created as Session, details);
+        repository.getServerRecords().details.put(created as Session, details);
     }
+}
+
+function hasUndeliveredChanges({ changes }: OutboxEntry, record: Identified): boolean {
+    return Object.entries(changes ?? {}).some(
+        ([field, value]) => !isEqual(value, record[field as keyof Identified]),
+    );
+}
+
+/** The order of the writes lets a crash at any point end in a repeated, idempotent upload. */
+function completeCreation(run: SyncRun, sentEntry: OutboxEntry, record: Identified): void {
+    const { outbox } = run.repository;
 
     const entry = outbox.find(sentEntry.resource, sentEntry.recordId);
-    if (entry?.changes || entry?.isDeleted) {
+    if (entry !== null && (entry.isDeleted || hasUndeliveredChanges(entry, record))) {
         outbox.put({ ...entry, created: null });
     } else {
         outbox.remove(sentEntry);
@@ -135,17 +154,13 @@ function handleRefusal(run: SyncRun, entry: OutboxEntry, error: ApiError): void 
 
 /** A deletion wins over any other change to the same record. */
 function isDeletedOnServer(entry: OutboxEntry, error: ApiError): boolean {
-    const isCreation = entry.created !== null && !entry.isDeleted;
+    const isUnsent = entry.created !== null;
+    if (isUnsent && !entry.isDeleted) {
+        return hasErrorCode(error, 'record_deleted');
+    }
+    // A former member cannot ask the server, but can delete a record that it never accepted.
     return (
-        error.code === 'record_deleted' ||
-        (!isCreation && hasErrorCode(error, 'not_found', 'stable_not_found'))
+        hasErrorCode(error, 'record_deleted', 'not_found', 'stable_not_found') ||
+        (isUnsent && hasErrorCode(error, 'membership_revoked'))
     );
-}
-
-function retryConflicts({ repository: { outbox } }: SyncRun, acceptedEntry: OutboxEntry): void {
-    outbox
-        .list()
-        .filter(({ resource }) => resource === acceptedEntry.resource)
-        .filter(({ refusal }) => CONFLICT_CODES.some((code) => code === refusal?.code))
-        .forEach((entry) => outbox.put({ ...entry, refusal: null }));
 }

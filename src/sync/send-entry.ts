@@ -1,3 +1,4 @@
+import { ApiError } from '@/api/errors';
 import type { Identified } from '@/storage/collection';
 
 import { createEndpoints, type ResourceEndpoints } from './endpoints';
@@ -16,10 +17,18 @@ export async function sendEntry(run: SyncRun, entry: OutboxEntry): Promise<Ident
     if (created && endpoints.create) {
         const details = run.repository.outbox.getDetails(recordId);
         const body = { ...created, ...details, ...changes };
-        return endpoints.create(body as WritableRecord<WritableResource>);
+        return requireRecord(await endpoints.create(body as WritableRecord<WritableResource>));
     }
     if (changes && endpoints.update) {
-        return endpoints.update(recordId, changes);
+        return requireRecord(await endpoints.update(recordId, changes));
     }
     throw new Error(`No endpoint delivers the outbox entry of ${resource} ${recordId}`);
+}
+
+/** A Wi-Fi login page can answer 200 with JSON of its own, which must not count as acceptance. */
+function requireRecord(body: Identified | null): Identified {
+    if (typeof body?.id !== 'string') {
+        throw new ApiError('server', 'The response body is not a record');
+    }
+    return body;
 }

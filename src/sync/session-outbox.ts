@@ -13,14 +13,18 @@ const MIN_CANTER_SPEED_MS = 5.5;
 export function createSessionOutbox(stables: Pick<StableManager, 'getContext'>): SessionOutbox {
     return {
         enqueueSession(finished) {
-            const { repository, syncEngine } = stables.getContext(finished.setup);
-            const { id, recording, analysis } = finished;
+            const { id, setup, recording, analysis } = finished;
+            const { repository, syncEngine } = stables.getContext(setup);
             if (repository.outbox.find('sessions', id) !== null) {
                 return;
             }
             // The entry is the commit point: details without an entry are ignored.
             repository.outbox.putDetails(id, { recording, breakdown: analysis.breakdown });
-            repository.outbox.enqueueCreation('sessions', createLocalSession(finished));
+            repository.outbox.enqueueCreation(
+                'sessions',
+                createLocalSession(finished),
+                setup.horseName,
+            );
             syncEngine.requestSync();
         },
         isUploadPending(owner, sessionId) {

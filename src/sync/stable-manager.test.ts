@@ -80,6 +80,17 @@ test('a revoked member loses the records and still sends a recording', async () 
     expect(server.records.get('sessions', id)).not.toBeNull();
 });
 
+test('a recording sent after a revocation does not stay on the phone', async () => {
+    const { device, server, account, stable, id } = await setUpPendingRecording();
+    server.memberships = [];
+    account.store.setState({ memberships: [], stableId: null });
+    device.setOnline(true);
+
+    await stable.syncEngine.syncNow();
+
+    expect(stable.repository.get('sessions', id)).toBeNull();
+});
+
 test('the outbox of a stable that is not on screen is sent too', async () => {
     const { device, server, account, stable, id } = await setUpPendingRecording();
     const memberships = [...server.memberships, { ...server.memberships[0], stableId: 'second' }];

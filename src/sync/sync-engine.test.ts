@@ -49,6 +49,18 @@ test('the retry delay doubles with each failure', async () => {
     expect(requestCounts).toEqual([2, 2, 3, 3, 3, 3, 4]);
 });
 
+test('a retry waits for the delay that Retry-After names', async () => {
+    const { device, server } = await createSyncedDevice();
+    server.intercept = () => new Response('', { status: 429, headers: { 'Retry-After': '90' } });
+    await device.sync().catch(() => {});
+
+    await advanceTime(device, 89_000);
+    const earlyCount = server.requests.length;
+    await advanceTime(device, 1_000);
+
+    expect([earlyCount, server.requests.length]).toEqual([1, 2]);
+});
+
 test('pulls again soon after an upload whose weather is pending', async () => {
     const { device, server } = await createSyncedDevice({ records: RECORDS });
     const id = device.enqueueRecording('a');

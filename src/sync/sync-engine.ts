@@ -51,6 +51,7 @@ export interface SyncRun extends SyncEngineOptions {
 export const SYNC_INTERVAL_MS = 60_000;
 export const INITIAL_BACKOFF_MS = 2_000;
 const MAX_BACKOFF_MS = 300_000;
+const MAX_RETRY_AFTER_MS = 3_600_000;
 /** The server looks up the weather after it has answered an upload. */
 const WEATHER_POLL_DELAYS_MS = [1_000, 3_000, 10_000, 30_000];
 
@@ -73,11 +74,18 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
         return WEATHER_POLL_DELAYS_MS[weatherPoll.count - 1] ?? null;
     }
 
+    function getRetryDelayMs(): number {
+        const { failure } = store.getState();
+        const retryAfterMs = isApiError(failure, 'server') ? failure.retryAfterMs : 0;
+        return Math.max(
+            Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS),
+            Math.min(retryAfterMs, MAX_RETRY_AFTER_MS),
+        );
+    }
+
     function scheduleNextSync(): void {
         const delayMs =
-            failureCount > 0
-                ? Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS)
-                : (getWeatherPollDelayMs() ?? SYNC_INTERVAL_MS);
+            failureCount > 0 ? getRetryDelayMs() : (getWeatherPollDelayMs() ?? SYNC_INTERVAL_MS);
         cancelTimer = clock.setTimeout(() => {
             if (lifecycle.isForeground() || options.repository.outbox.list().length > 0) {
                 requestSync();
@@ -92,8 +100,10 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
             onWeatherPending: (sessionId) => (weatherPoll = { sessionId, count: 0 }),
         };
         let pushError = await pushOutbox(run);
-        // Pushing between pages keeps a long first sync from delaying an upload.
-        while (options.canPull() && (await pullPage(run)).hasMore) {
+        let hasMore = true;
+        while (hasMore && options.canPull()) {
+            ({ hasMore } = await pullPage(run));
+            // A page can resolve a refusal, and a long first sync must not delay an upload.
             pushError ??= await pushOutbox(run);
         }
         if (pushError !== null) {

@@ -27,7 +27,7 @@ export function describeEntry(
 
     const horse = findRecord(repository, 'horses', record.horseId);
     return {
-        name: horse?.name ?? i18n.t('sync:changes.unknownHorse'),
+        name: horse?.name ?? entry.horseName ?? i18n.t('sync:changes.unknownHorse'),
         change: joinFacts(
             change,
             formatRecordDate(record, today),
