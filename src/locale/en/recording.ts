@@ -36,7 +36,7 @@ export const recording = {
         sessionActive: 'A session is already running',
         bluetoothDenied: 'Allow Bluetooth to start',
         bluetoothOff: 'Switch Bluetooth on to start',
-        noGirthSensor: 'A girth sensor is needed to start',
+        noGirthSensor: 'Choose or pair a kit with a girth sensor to start',
         girthNotConnected: 'Waiting for the girth sensor',
     },
     gps: {
