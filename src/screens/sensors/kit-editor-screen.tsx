@@ -7,17 +7,11 @@ import { z } from 'zod';
 
 import { createNameSchema } from '@/account/schemas';
 import type { SensorSet } from '@/api/types';
-import {
-    EditorScreen,
-    ErrorState,
-    Screen,
-    SubmitFooter,
-    TextField,
-    useUnsavedChangesGuard,
-} from '@/components';
+import { EditorScreen, SubmitFooter, TextField, useUnsavedChangesGuard } from '@/components';
 import { useFormSubmission } from '@/hooks/use-form-submission';
 import { useSensorSets } from '@/hooks/use-records';
 import { useStableActions } from '@/hooks/use-stable-actions';
+import { MissingRecord } from '@/screens/shared/missing-record';
 
 import { DeleteButton } from './delete-button';
 
@@ -76,11 +70,9 @@ export function KitEditorScreen(): ReactElement {
     return kit ? (
         <KitForm kit={kit} />
     ) : (
-        <Screen>
-            <ErrorState
-                title={t('kitEditor.missingTitle')}
-                message={t('kitEditor.missingMessage')}
-            />
-        </Screen>
+        <MissingRecord
+            title={t('kitEditor.missingTitle')}
+            message={t('kitEditor.missingMessage')}
+        />
     );
 }

@@ -11,7 +11,6 @@ import type { Sensor } from '@/api/types';
 import {
     ChoiceField,
     EditorScreen,
-    ErrorState,
     LoadingState,
     Notice,
     Screen,
@@ -26,6 +25,7 @@ import { useSensorKit } from '@/hooks/use-sensor-kit';
 import { useStableActions } from '@/hooks/use-stable-actions';
 import { i18n, joinFacts } from '@/locale';
 import { LIMBS } from '@/metrics/types';
+import { MissingRecord } from '@/screens/shared/missing-record';
 import { createKitName } from '@/screens/shared/sensor-text';
 import { findFreePosition, findSensorAt } from '@/sensors/kits';
 
@@ -181,9 +181,7 @@ function LoadedSensorEditor(): ReactElement {
     return identity ? (
         <SensorForm identity={identity} sensor={sensor} />
     ) : (
-        <Screen>
-            <ErrorState title={t('editor.missingTitle')} message={t('editor.missingMessage')} />
-        </Screen>
+        <MissingRecord title={t('editor.missingTitle')} message={t('editor.missingMessage')} />
     );
 }
 

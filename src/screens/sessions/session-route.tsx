@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Session } from '@/api/types';
-import { EmptyState, goBack, LoadingState, Screen } from '@/components';
+import { EmptyState, Screen } from '@/components';
 import { useSession } from '@/hooks/use-history';
 import { usePermissions } from '@/hooks/use-permissions';
 import { useHorse } from '@/hooks/use-records';
 import { useSyncStatus } from '@/hooks/use-sync';
+import { MissingRecord } from '@/screens/shared/missing-record';
 
 export function useCanEditSession(session: Session | null): boolean {
     const { canEditSession } = usePermissions();
@@ -18,15 +18,13 @@ export function useCanEditSession(session: Session | null): boolean {
 }
 
 function MissingSession(): ReactElement {
-    const { t } = useTranslation(['summary', 'common']);
+    const { t } = useTranslation('summary');
     const { isSyncing } = useSyncStatus();
-    if (isSyncing) return <LoadingState />;
     return (
-        <EmptyState
-            icon={SearchX}
+        <MissingRecord
             title={t('missing.title')}
             message={t('missing.message')}
-            action={{ label: t('common:notFound.back'), onPress: goBack }}
+            isLoading={isSyncing}
         />
     );
 }
@@ -45,19 +43,15 @@ export function SessionRoute({
     const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
     const session = useSession(sessionId);
     const canEdit = useCanEditSession(session);
-    if (session !== null && (canEdit || !isEditor))
-        return <Component key={session.id} session={session} />;
+    if (session === null) return <MissingSession />;
+    if (canEdit || !isEditor) return <Component key={session.id} session={session} />;
     return (
         <Screen>
-            {session === null ? (
-                <MissingSession />
-            ) : (
-                <EmptyState
-                    icon={Lock}
-                    title={t('edit.readOnlyTitle')}
-                    message={t('edit.readOnlyMessage')}
-                />
-            )}
+            <EmptyState
+                icon={Lock}
+                title={t('edit.readOnlyTitle')}
+                message={t('edit.readOnlyMessage')}
+            />
         </Screen>
     );
 }

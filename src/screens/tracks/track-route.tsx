@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Track } from '@/api/types';
-import { EmptyState, goBack, LoadingState, Screen } from '@/components';
 import { useIsStableLoaded, useTrack } from '@/hooks/use-records';
+import { MissingRecord } from '@/screens/shared/missing-record';
 
 /** Renders `component` for the route's `trackId`, or the state that prevents it. */
 export function TrackRoute({
@@ -13,23 +12,16 @@ export function TrackRoute({
 }: {
     component: ComponentType<{ track: Track }>;
 }): ReactElement {
-    const { t } = useTranslation(['tracks', 'common']);
+    const { t } = useTranslation('tracks');
     const { trackId } = useLocalSearchParams<{ trackId: string }>();
     const track = useTrack(trackId);
     const isStableLoaded = useIsStableLoaded();
     if (track !== null) return <Component key={track.id} track={track} />;
     return (
-        <Screen>
-            {isStableLoaded ? (
-                <EmptyState
-                    icon={SearchX}
-                    title={t('missing.title')}
-                    message={t('missing.message')}
-                    action={{ label: t('common:notFound.back'), onPress: goBack }}
-                />
-            ) : (
-                <LoadingState />
-            )}
-        </Screen>
+        <MissingRecord
+            title={t('missing.title')}
+            message={t('missing.message')}
+            isLoading={!isStableLoaded}
+        />
     );
 }
