@@ -26,6 +26,7 @@ import { useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
 import { formatDay, formatTimeOfDay, toLocalDate } from '@/locale';
 import { useServices } from '@/runtime/runtime-provider';
+import { getMemberName } from '@/screens/shared/member-name';
 
 import { countReaders } from './count-readers';
 
@@ -41,7 +42,7 @@ function ReaderRow({
     const { t } = useTranslation('reports', { keyPrefix: 'readers' });
     const { clock } = useServices();
     const today = useToday();
-    const name = owner.displayName ?? owner.email;
+    const name = getMemberName(owner);
 
     function describeStatus(): string {
         if (openedAt === null) return t(owner.status === 'invited' ? 'invited' : 'unopened');

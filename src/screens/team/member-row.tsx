@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import type { Membership } from '@/api/types';
 import { Avatar, Row } from '@/components';
 import { joinFacts } from '@/locale';
+import { getMemberName } from '@/screens/shared/member-name';
 
 import { useMemberStatus } from './use-member-status';
 
 export function MemberRow({ member }: { member: Membership }): ReactElement {
     const { t } = useTranslation(['team', 'common']);
     const status = useMemberStatus(member);
-    const name = member.displayName ?? member.email;
+    const name = getMemberName(member);
     const subtitle =
         status === 'revoked'
             ? t(`common:role.${member.role}`)

@@ -17,6 +17,7 @@ import {
 } from '@/components';
 import { useMembers } from '@/hooks/use-records';
 import { joinFacts } from '@/locale';
+import { getMemberName } from '@/screens/shared/member-name';
 
 import { HorseAssignments } from './horse-assignments';
 import { InviteCard } from './invite-card';
@@ -29,7 +30,7 @@ function RevokeRow({ member }: { member: Membership }): ReactElement {
 
     async function confirmRevocation(): Promise<void> {
         const isConfirmed = await requestConfirmation({
-            title: t('revokeTitle', { name: member.displayName ?? member.email }),
+            title: t('revokeTitle', { name: getMemberName(member) }),
             message: t(member.role === 'owner' ? 'revokeMessages.owner' : 'revokeMessages.jockey'),
             confirmLabel: t('revoke'),
             isDestructive: true,
@@ -71,7 +72,7 @@ export function MemberScreen(): ReactElement {
     return (
         <Screen gap={5}>
             <PageHeading
-                title={member.displayName ?? member.email}
+                title={getMemberName(member)}
                 subtitle={joinFacts(
                     t(`common:role.${member.role}`),
                     member.displayName !== null && member.email,

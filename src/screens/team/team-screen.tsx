@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, RowGroup, Screen } from '@/components';
 import { useMembers } from '@/hooks/use-records';
 import { useSyncNow } from '@/hooks/use-sync';
+import { getMemberName } from '@/screens/shared/member-name';
 
 import { MemberRow } from './member-row';
 import { OfflineNotice } from './offline-notice';
@@ -20,7 +21,7 @@ export function TeamScreen(): ReactElement {
     const syncNow = useSyncNow();
     const members = useMembers().filter(({ role }) => role !== 'trainer');
     const membersByGroup = groupBy(
-        sortBy(members, ({ displayName, email }) => (displayName ?? email).toLowerCase()),
+        sortBy(members, (member) => getMemberName(member).toLowerCase()),
         ({ status, role }) => (status === 'revoked' ? status : role),
     );
     const inviteAction = {

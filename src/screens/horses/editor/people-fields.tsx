@@ -5,6 +5,7 @@ import type { Role } from '@/api/types';
 import { MultiSelectField, RowGroup, type SelectOption } from '@/components';
 import { useMembers } from '@/hooks/use-records';
 import { useIsOnline } from '@/hooks/use-sync';
+import { getMemberName } from '@/screens/shared/member-name';
 
 import type { HorseFormControl } from './use-horse-editor';
 
@@ -17,10 +18,10 @@ export function PeopleFields({ control }: { control: HorseFormControl }): ReactE
     function getMemberOptions(role: Role): SelectOption<string>[] {
         return members
             .filter((member) => member.role === role && member.status !== 'revoked')
-            .map(({ id, displayName, email }) => ({
-                value: id,
-                label: displayName ?? email,
-                description: displayName === null ? t('editor.invited') : email,
+            .map((member) => ({
+                value: member.id,
+                label: getMemberName(member),
+                description: member.displayName === null ? t('editor.invited') : member.email,
             }));
     }
 

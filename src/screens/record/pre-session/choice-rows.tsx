@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Row, RowGroup, SelectRow, SelectSheet } from '@/components';
 import { useToday } from '@/hooks/use-today';
 import { describeHorse } from '@/locale';
+import { getMemberName } from '@/screens/shared/member-name';
 
 import type { SessionChoices } from './use-session-choices';
 
@@ -47,9 +48,9 @@ function HorseRow({ horses, horse, selectHorse }: SessionChoices): ReactElement 
 export function ChoiceRows({ choices }: { choices: SessionChoices }): ReactElement {
     const { t } = useTranslation(['recording', 'common']);
     const { otherRiders, rider, tracks, track } = choices;
-    const riderOptions = otherRiders.map(({ id, displayName, email }) => ({
-        value: id,
-        label: displayName ?? email,
+    const riderOptions = otherRiders.map((member) => ({
+        value: member.id,
+        label: getMemberName(member),
     }));
     const trackOptions = tracks.map(({ id, name, surface }) => ({
         value: id,

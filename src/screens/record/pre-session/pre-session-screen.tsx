@@ -31,7 +31,8 @@ import { LocationNotice } from '@/screens/shared/location-notice';
 import { ChoiceRows } from './choice-rows';
 import { useIsGpsWeak } from './sensor-checks';
 import { SensorsSection } from './sensors-section';
-import { usePreparedSession, useSessionChoices, type SessionChoices } from './use-session-choices';
+import { usePreparedSession } from './use-prepared-session';
+import { useSessionChoices, type SessionChoices } from './use-session-choices';
 
 function StartButton(): ReactElement {
     const { t } = useTranslation('recording');

@@ -7,6 +7,7 @@ import type { Horse } from '@/api/types';
 import { MultiSelectRow, Row, RowGroup, SelectRow } from '@/components';
 import { useMembers } from '@/hooks/use-records';
 import { createHorseOption } from '@/screens/shared/horse-options';
+import { getMemberName } from '@/screens/shared/member-name';
 
 interface AudienceRowsProps {
     horses: Horse[];
@@ -30,10 +31,10 @@ export function AudienceRows({
     const horse = horses.find(({ id }) => id === horseId);
     const ownerOptions = useMembers()
         .filter(({ id }) => horse?.ownerIds.includes(id))
-        .map(({ id, displayName, email, status }) => ({
-            value: id,
-            label: displayName ?? email,
-            description: status === 'invited' ? t('invitedOwner') : undefined,
+        .map((owner) => ({
+            value: owner.id,
+            label: getMemberName(owner),
+            description: owner.status === 'invited' ? t('invitedOwner') : undefined,
         }));
     const needsOwner = horse !== undefined && ownerOptions.length === 0;
 

@@ -10,6 +10,7 @@ import { useMembers } from '@/hooks/use-records';
 import { useIsOnline } from '@/hooks/use-sync';
 import { i18n } from '@/locale';
 import { buildSnapshot, type SnapshotInput } from '@/metrics/report/build-snapshot';
+import { getMemberName } from '@/screens/shared/member-name';
 
 import { ReportLayout } from '../report-layout';
 import type { ReportFormValues } from './report-form';
@@ -47,7 +48,7 @@ export function ReportPreview({
     const failureMessage = describeFailure(publication);
     const names = useMembers()
         .filter(({ id }) => values.ownerIds.includes(id))
-        .map(({ displayName, email }) => displayName ?? email);
+        .map(getMemberName);
 
     function closePreview(): void {
         if (!publication.isPending) onBack();

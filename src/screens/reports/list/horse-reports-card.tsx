@@ -10,6 +10,7 @@ import { Avatar, Badge, HStack, Row, RowGroup, Text, VStack } from '@/components
 import { useRecord } from '@/hooks/use-records';
 import { describeHorse, formatDateRange, formatShortDate, joinFacts, toLocalDate } from '@/locale';
 import { useServices } from '@/runtime/runtime-provider';
+import { getMemberName } from '@/screens/shared/member-name';
 
 import { countReaders } from '../count-readers';
 
@@ -42,7 +43,7 @@ function ReportRow({ report, isUnread, today }: ReportRowProps): ReactElement {
     const { clock } = useServices();
     const soleOwnerId = report.recipients?.length === 1 ? report.recipients[0].ownerId : null;
     const soleOwner = useRecord('memberships', soleOwnerId);
-    const name = soleOwner && (soleOwner.displayName ?? soleOwner.email);
+    const name = soleOwner && getMemberName(soleOwner);
     const offsetMinutes = clock.getUtcOffsetMinutes(Date.parse(report.publishedAt));
     const date = formatShortDate(toLocalDate(report.publishedAt, offsetMinutes));
     return (
