@@ -1,6 +1,6 @@
 import { roundTo } from './rounding';
 import { DISTANCE_EPSILON_M, measureSpan, type Trace } from './trace/trace';
-import type { Sectional } from './types';
+import type { Sectional, SessionBreakdown, UnitSystem } from './types';
 
 /** A remainder of at least this share of a sectional counts at Stop: 190 of 200 m. */
 const MIN_REMAINDER_RATIO = 0.95;
@@ -45,4 +45,12 @@ export function extendSectionals(
 
 export function getSectionals(trace: Trace, lengthM: number): Sectional[] {
     return extendSectionals([], trace, lengthM, true);
+}
+
+/** The sectionals of 200 m or of one furlong, as `units` requires. */
+export function selectSectionals(
+    { sectionals, furlongSectionals }: Pick<SessionBreakdown, 'sectionals' | 'furlongSectionals'>,
+    units: UnitSystem,
+): Sectional[] {
+    return units === 'metric' ? sectionals : furlongSectionals;
 }

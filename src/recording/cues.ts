@@ -2,8 +2,8 @@ import noop from 'lodash/noop';
 
 import { formatTime, i18n } from '@/locale';
 import { SECTIONAL_LENGTH_M } from '@/metrics/constants';
-import type { LiveMetrics } from '@/metrics/live-analyzer';
-import type { Sectional, UnitSystem } from '@/metrics/types';
+import { selectSectionals } from '@/metrics/sectionals';
+import type { UnitSystem } from '@/metrics/types';
 import type { Services } from '@/services';
 
 import type { LiveState, Recorder, RecorderState } from './types';
@@ -16,10 +16,6 @@ export interface CueSettings {
     /** Slower sectionals are not spoken. */
     calloutMinSpeedMs: number;
     units: UnitSystem;
-}
-
-export function getSectionals(metrics: LiveMetrics, units: UnitSystem): Sectional[] {
-    return units === 'metric' ? metrics.sectionals : metrics.furlongSectionals;
 }
 
 /** Tells a rider who cannot see the screen about sectionals, dropouts and the end of recovery. */
@@ -36,8 +32,8 @@ export function startCues(
         }
         const { areCalloutsEnabled, calloutMinSpeedMs, units } = getSettings();
         // A late batch can complete several sectionals; only the latest is still of use.
-        const sectional = getSectionals(metrics, units)
-            .slice(getSectionals(previousMetrics, units).length)
+        const sectional = selectSectionals(metrics, units)
+            .slice(selectSectionals(previousMetrics, units).length)
             .at(-1);
         if (
             sectional &&

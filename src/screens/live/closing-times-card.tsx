@@ -7,10 +7,10 @@ import type { LiveReadings } from '@/live/messages';
 import { formatMeasuredTime } from '@/locale';
 import { findTimedDistance } from '@/metrics/timed-distances';
 
-import { MAIN_CLOSING_SECTIONAL_COUNT } from './figures';
-
+/** The closing time that trainers ask for first: the last 600 m, or the last 3 furlongs. */
+const HEADLINE_SECTIONAL_COUNT = 3;
 /** Closing distances, in sectionals. Of the longer ones, only the longest so far is shown. */
-const SECTIONAL_COUNTS = [MAIN_CLOSING_SECTIONAL_COUNT, 2, 1];
+const SECTIONAL_COUNTS = [HEADLINE_SECTIONAL_COUNT, 2, 1];
 const LONGER_SECTIONAL_COUNTS = [5, 4];
 
 /** The times roll while the horse is at speed, and stay once it eases. */
@@ -49,7 +49,7 @@ export function ClosingTimesCard({
                         value={formatMeasuredTime(
                             findTimedDistance(closingTimes, count * sectionalLengthM),
                         )}
-                        color={count === MAIN_CLOSING_SECTIONAL_COUNT ? 'chartPrimary' : 'text'}
+                        color={count === HEADLINE_SECTIONAL_COUNT ? 'chartPrimary' : 'text'}
                     />
                 ))}
             </MetricGrid>

@@ -9,10 +9,9 @@ import { useRecentHistory } from '@/hooks/use-history';
 import { useHorse } from '@/hooks/use-records';
 import { usePendingState } from '@/hooks/use-sync';
 import { describeWork, formatMeasuredTime, joinFacts } from '@/locale';
+import { HEADLINE_DISTANCE_M } from '@/metrics/constants';
 import { getSymmetryFlag } from '@/metrics/strides';
 import { findTimedDistance } from '@/metrics/timed-distances';
-
-import { MAIN_CLOSING_SECTIONAL_COUNT } from './figures';
 
 function useIsUneven({ id, horseId, metrics }: Session): boolean {
     const { workload } = useRecentHistory(horseId);
@@ -28,7 +27,7 @@ export function FinishedSessionRow({ session }: { session: Session }): ReactElem
     const pendingState = usePendingState('sessions', session.id);
     const isUneven = useIsUneven(session);
 
-    const closingDistanceM = MAIN_CLOSING_SECTIONAL_COUNT * format.sectionalLengthM;
+    const closingDistanceM = HEADLINE_DISTANCE_M[format.units];
     const closingTime = findTimedDistance(session.metrics.closingTimes, closingDistanceM);
     const closingText =
         closingTime && t(`closingTime.${format.units}`, { time: formatMeasuredTime(closingTime) });

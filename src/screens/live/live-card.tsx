@@ -19,9 +19,8 @@ import {
     formatNumber,
     joinFacts,
 } from '@/locale';
+import { selectSectionals } from '@/metrics/sectionals';
 import { formatPosition } from '@/screens/shared/sensor-text';
-
-import { getSectionals } from './figures';
 
 const styles = StyleSheet.create({
     name: { flexShrink: 1 },
@@ -72,7 +71,7 @@ function WorkingCard({ session }: SessionProps): ReactElement {
         { label: t('common:units.beatsPerMinute'), value: formatNumber(readings.heartRate) },
         {
             label: t('lastDistance', { distance: format.formatDistance(format.sectionalLengthM) }),
-            value: formatMeasuredTime(getSectionals(session, format.units).at(-1)),
+            value: formatMeasuredTime(selectSectionals(session.progress, format.units).at(-1)),
         },
     ];
 

@@ -27,13 +27,13 @@ import {
     joinFacts,
     measureHeartRate,
 } from '@/locale';
+import { selectSectionals } from '@/metrics/sectionals';
 import { DropoutBanners } from '@/screens/shared/dropout-banners';
 import { FigureRow, HeartRateFigure, SpeedFigure } from '@/screens/shared/hero-figures';
 import { MapCard } from '@/screens/shared/map-card';
 
 import { ClosingTimesCard } from './closing-times-card';
 import { DisconnectedState } from './disconnected-state';
-import { getSectionals } from './figures';
 import { SplitsCard } from './splits-card';
 
 const styles = StyleSheet.create({
@@ -76,7 +76,7 @@ function Header({
 function MapAndTimes({ session }: SessionProps): ReactElement {
     const format = useFormat();
     const track = useTrack(session.trackId);
-    const sectionals = getSectionals(session, format.units);
+    const sectionals = selectSectionals(session.progress, format.units);
 
     return (
         <>

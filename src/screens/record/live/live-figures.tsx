@@ -7,8 +7,8 @@ import { useLiveState, useRecorderState } from '@/hooks/use-recorder';
 import { NO_RECORDS, useTrack } from '@/hooks/use-records';
 import { formatNumber, measureStrideRate, MISSING_VALUE } from '@/locale';
 import { MAX_ACCURACY_M } from '@/metrics/constants';
+import { selectSectionals } from '@/metrics/sectionals';
 import type { Sectional } from '@/metrics/types';
-import { getSectionals } from '@/recording/cues';
 import { FigureRow, HeartRateFigure, SpeedFigure } from '@/screens/shared/hero-figures';
 import { MapCard } from '@/screens/shared/map-card';
 
@@ -16,7 +16,7 @@ import { SectionalTiles } from '../sectional-tiles';
 
 function useSectionals(): Sectional[] {
     const { units } = useFormat();
-    return useLiveState(({ metrics }) => (metrics ? getSectionals(metrics, units) : NO_RECORDS));
+    return useLiveState(({ metrics }) => (metrics ? selectSectionals(metrics, units) : NO_RECORDS));
 }
 
 export function LiveSpeed(): ReactElement {

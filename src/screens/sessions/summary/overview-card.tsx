@@ -15,10 +15,11 @@ import {
 } from '@/locale';
 import { HEADLINE_DISTANCE_M } from '@/metrics/constants';
 import { getSessionLoad, isLoadIncomplete } from '@/metrics/load';
+import { selectSectionals } from '@/metrics/sectionals';
 import { findTimedDistance } from '@/metrics/timed-distances';
 import type { SessionTrace } from '@/screens/shared/use-session-trace';
 
-import { filterEffortSectionals, selectSectionals } from './sectional-groups';
+import { filterEffortSectionals } from './sectional-groups';
 
 type Figure = Parameters<typeof Metric>[0];
 

@@ -1,4 +1,4 @@
-import type { Effort, Sectional, SessionBreakdown, UnitSystem } from '@/metrics/types';
+import type { Effort, Sectional } from '@/metrics/types';
 
 /** A sectional this fast is listed even outside the fastest effort. */
 const MAX_LISTED_TIME_S = 18;
@@ -6,10 +6,6 @@ const MAX_LISTED_TIME_S = 18;
 export interface SectionalGroup {
     sectionals: Sectional[];
     isCollapsible: boolean;
-}
-
-export function selectSectionals(breakdown: SessionBreakdown, units: UnitSystem): Sectional[] {
-    return units === 'imperial' ? breakdown.furlongSectionals : breakdown.sectionals;
 }
 
 /** The sectionals that overlap `effort`, from its start to its finish. */

@@ -10,11 +10,12 @@ import type { Session } from '@/api/types';
 import { Card, HStack, Icon, SectionHeading, Text, Touchable, VStack } from '@/components';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale';
+import { selectSectionals } from '@/metrics/sectionals';
 import type { Sectional } from '@/metrics/types';
 import { useServices } from '@/runtime/runtime-provider';
 import type { SessionTrace } from '@/screens/shared/use-session-trace';
 
-import { groupSectionals, selectSectionals, type SectionalGroup } from './sectional-groups';
+import { groupSectionals, type SectionalGroup } from './sectional-groups';
 import { TimeColumnHeadings, TimeRow } from './time-rows';
 
 const WEATHER_SOURCE_URL = 'https://open-meteo.com/';
