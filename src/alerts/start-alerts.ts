@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 
-import { i18n, toLocalDate } from '@/locale';
+import { getLocalDate, i18n } from '@/locale';
 import type { Services } from '@/services';
 import type { CancelTimer } from '@/services/clock/types';
 import { requestNotificationPermission } from '@/services/push/request-permission';
@@ -52,8 +52,7 @@ function startHorseAlerts({ services, stables, preferences }: AlertDependencies)
 
     function checkHorses({ repository, choices }: StableContext): void {
         if (!repository.getServerRecords().getMetadata().isHistoryComplete) return;
-        const nowMs = clock.getWallTimeMs();
-        const today = toLocalDate(nowMs, clock.getUtcOffsetMinutes(nowMs));
+        const today = getLocalDate(clock);
         const alerts = repository
             .list('horses')
             .filter((horse) => horse.isHistoryVisible && !horse.archived)

@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { toLocalDate } from '@/locale';
+import { getLocalDate } from '@/locale';
 import { useServices } from '@/runtime/runtime-provider';
 
 const DATE_CHECK_INTERVAL_MS = 60_000;
@@ -19,8 +19,5 @@ export function useToday(): string {
         },
         [clock, lifecycle],
     );
-    return useSyncExternalStore(subscribe, () => {
-        const wallTimeMs = clock.getWallTimeMs();
-        return toLocalDate(wallTimeMs, clock.getUtcOffsetMinutes(wallTimeMs));
-    });
+    return useSyncExternalStore(subscribe, () => getLocalDate(clock));
 }

@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import type { Clock } from '@/services/clock/types';
+
 import { i18n } from './i18n';
 
 dayjs.extend(utc);
@@ -19,6 +21,14 @@ export interface SessionStart {
 
 export function toLocalDate(instant: string | number, utcOffsetMinutes: number): string {
     return dayjs.utc(instant).add(utcOffsetMinutes, 'minute').format(ISO_DATE_FORMAT);
+}
+
+/** The date in the phone's time zone at `instant`, which defaults to now. */
+export function getLocalDate(
+    clock: Pick<Clock, 'getWallTimeMs' | 'getUtcOffsetMinutes'>,
+    instant: string | number = clock.getWallTimeMs(),
+): string {
+    return toLocalDate(instant, clock.getUtcOffsetMinutes(dayjs(instant).valueOf()));
 }
 
 /** `14 Dec`. */

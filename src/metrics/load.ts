@@ -1,9 +1,9 @@
 import { MAX_HEART_RATE_INTERVAL_MS } from './constants';
+import { MS_PER_MINUTE } from './dates';
 import { roundTo } from './rounding';
 import { sliceByTime } from './time-series';
 import type { HeartRateSample, Intensity, SessionMetrics, TimeRange } from './types';
 
-const MS_PER_MINUTE = 60_000;
 const ZONE_2_MIN_BPM = 120;
 const ZONE_3_MIN_BPM = 160;
 const ZONE_3_MAX_BPM = 200;

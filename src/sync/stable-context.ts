@@ -1,5 +1,5 @@
 import type { ApiClient } from '@/api/client';
-import { toLocalDate } from '@/locale';
+import { getLocalDate } from '@/locale';
 import type { Services } from '@/services';
 import { openScopedStorage, type Scope } from '@/storage/scopes';
 import {
@@ -36,8 +36,7 @@ export function openStableContext({ scope, ...options }: StableContextOptions): 
     const { stableId } = scope;
     const storage = openScopedStorage(services.storage, scope);
     const repository = openRepository(storage, () => {
-        const nowMs = services.clock.getWallTimeMs();
-        return toLocalDate(nowMs, services.clock.getUtcOffsetMinutes(nowMs));
+        return getLocalDate(services.clock);
     });
     const syncEngine = createSyncEngine({ ...options, stableId, repository });
 

@@ -3,7 +3,7 @@ import { nanoid } from 'nanoid';
 
 import { unwrapResponse } from '@/api/client';
 import type { Report, SyncPage } from '@/api/types';
-import { toLocalDate } from '@/locale';
+import { getLocalDate } from '@/locale';
 import { addDays } from '@/metrics/dates';
 import { buildSnapshot, selectSessionsInRange } from '@/metrics/report/build-snapshot';
 import { findFastestFinish } from '@/metrics/report/time-sections';
@@ -39,7 +39,7 @@ export async function addReport(
     const records = await fetchRecords(stable);
     const { units } = records.stable;
     const nowMs = clock.getWallTimeMs();
-    const to = toLocalDate(nowMs, clock.getUtcOffsetMinutes(nowMs));
+    const to = getLocalDate(clock, nowMs);
     const range = { from: addDays(to, 1 - dayCount), to };
     const sessions = sortBy(
         records.sessions.filter(({ horseId }) => horseId === fields.horseId),

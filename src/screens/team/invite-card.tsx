@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/api/error-messages';
 import type { Membership } from '@/api/types';
 import { Button, Card, CardHeading, FieldError, showToast } from '@/components';
-import { formatShortDate, toLocalDate } from '@/locale';
+import { formatShortDate, getLocalDate } from '@/locale';
 import { useServices } from '@/runtime/runtime-provider';
 
 import { useMemberStatus } from './use-member-status';
@@ -28,8 +28,7 @@ export function InviteCard({ member }: { member: Membership }): ReactElement | n
     function describeStatus(): string {
         if (isRevoked) return t('member.revokedNotice');
         if (status === 'expired' || inviteExpiresAt === null) return t('member.inviteExpired');
-        const utcOffsetMinutes = clock.getUtcOffsetMinutes(Date.parse(inviteExpiresAt));
-        const date = formatShortDate(toLocalDate(inviteExpiresAt, utcOffsetMinutes));
+        const date = formatShortDate(getLocalDate(clock, inviteExpiresAt));
         return t('member.invitePending', { date });
     }
 

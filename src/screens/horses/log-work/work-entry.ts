@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import type { WorkType } from '@/api/types';
-import { i18n, parseNumber, toLocalDate } from '@/locale';
+import { getLocalDate, i18n, parseNumber } from '@/locale';
 import { createManualMetrics } from '@/metrics/analyze-recording';
+import { MS_PER_MINUTE } from '@/metrics/dates';
 import type { Intensity } from '@/metrics/types';
 import type { Clock } from '@/services/clock/types';
 import type { ManualSessionInput } from '@/sync/actions';
 
-const MS_PER_MINUTE = 60_000;
 const MIN_MINUTES = 1;
 const MAX_MINUTES = 240;
 /** Work logged for an earlier date starts at this local time. */
@@ -52,7 +52,7 @@ export function createSessionInput(
 ): Omit<ManualSessionInput, 'horseId'> {
     const nowMs = clock.getWallTimeMs();
     const durationMs = Math.round(minutes * MS_PER_MINUTE);
-    const isToday = date === toLocalDate(nowMs, clock.getUtcOffsetMinutes(nowMs));
+    const isToday = date === getLocalDate(clock, nowMs);
     const utcOffsetMinutes = clock.getUtcOffsetMinutes(isToday ? nowMs : Date.parse(date));
     const midnightMs = Date.parse(date) - utcOffsetMinutes * MS_PER_MINUTE;
     const startMs = isToday

@@ -3,11 +3,10 @@ import { median } from 'simple-statistics';
 
 import type { Sensor } from '@/api/types';
 import { useStableActions } from '@/hooks/use-stable-actions';
-import { toLocalDate } from '@/locale';
+import { getLocalDate } from '@/locale';
+import { MS_PER_MINUTE } from '@/metrics/dates';
 import { createHrvCapture, type HrvCapture, type HrvCaptureState } from '@/recording/hrv-capture';
 import { useRuntime } from '@/runtime/runtime-provider';
-
-const MS_PER_MINUTE = 60_000;
 
 export interface HrvCaptureControls {
     /** `null` until the capture has reported for the first time. */
@@ -38,7 +37,7 @@ export function useHrvCapture(horseId: string, girth: Sensor): HrvCaptureControl
         try {
             actions.saveHrvReading({
                 horseId,
-                date: toLocalDate(nowMs, services.clock.getUtcOffsetMinutes(nowMs)),
+                date: getLocalDate(services.clock, nowMs),
                 measuredAt: new Date(nowMs).toISOString(),
                 rmssdMs: result.rmssdMs,
                 meanHr: getRestingBpm(intervalsMs),

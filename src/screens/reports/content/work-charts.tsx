@@ -7,12 +7,12 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { BarChart, HStack, Metric, MetricGrid, Text, VStack } from '@/components';
 import { formatDuration, formatNumber, formatShortDate } from '@/locale';
+import { MS_PER_MINUTE } from '@/metrics/dates';
 import type { LoadSection, NotesSection } from '@/metrics/report/types';
 
 import type { SectionChartProps } from './chart-props';
 
 const CHART_HEIGHT = 108;
-const MS_PER_MINUTE = 60_000;
 const DOT_SIZE = 10;
 
 const styles = StyleSheet.create((theme) => ({

@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { Report } from '@/api/types';
 import { Avatar, Badge, HStack, Row, RowGroup, Text, VStack } from '@/components';
 import { useRecord } from '@/hooks/use-records';
-import { describeHorse, formatDateRange, formatShortDate, joinFacts, toLocalDate } from '@/locale';
+import { describeHorse, formatDateRange, formatShortDate, getLocalDate, joinFacts } from '@/locale';
 import { useServices } from '@/runtime/runtime-provider';
 import { getMemberName } from '@/screens/shared/member-name';
 
@@ -44,8 +44,7 @@ function ReportRow({ report, isUnread, today }: ReportRowProps): ReactElement {
     const soleOwnerId = report.recipients?.length === 1 ? report.recipients[0].ownerId : null;
     const soleOwner = useRecord('memberships', soleOwnerId);
     const name = soleOwner && getMemberName(soleOwner);
-    const offsetMinutes = clock.getUtcOffsetMinutes(Date.parse(report.publishedAt));
-    const date = formatShortDate(toLocalDate(report.publishedAt, offsetMinutes));
+    const date = formatShortDate(getLocalDate(clock, report.publishedAt));
     return (
         <Row
             title={formatDateRange(report.from, report.to, today)}
