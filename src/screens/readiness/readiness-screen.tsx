@@ -1,38 +1,24 @@
 import { router } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Lock from 'lucide-react-native/icons/lock';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Horse } from '@/api/types';
-import { Button, EmptyState, LoadingState, OfflineState, Screen } from '@/components';
+import { Button, Screen } from '@/components';
 import { useHrvReadings, useRecentHistory } from '@/hooks/use-history';
 import { useHorseStatus } from '@/hooks/use-horse-status';
-import { usePermissions } from '@/hooks/use-permissions';
-import { useIsOnline, useSyncNow } from '@/hooks/use-sync';
+import { useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
 import type { HorseStatus } from '@/metrics/horse-status';
 import { canAddToHorse } from '@/screens/shared/horse-options';
 import { HorseRoute } from '@/screens/shared/horse-route';
+import { PartialHistoryState } from '@/screens/shared/partial-history-state';
 
 import { AboutReadiness } from './about-readiness';
 import { AcwrCard } from './acwr-card';
 import { DailyLoadCard, HrvCard } from './history-cards';
 import { buildReadinessDays } from './readiness-history';
 import { FlagNotice, ScoreCard } from './score-card';
-
-function UnavailableState({ horse }: { horse: Horse }): ReactElement {
-    const { t } = useTranslation('readiness');
-    const { canReadHistory } = usePermissions();
-    const isOnline = useIsOnline();
-    const syncNow = useSyncNow();
-    if (!canReadHistory(horse)) {
-        const message = t('hiddenMessage', { name: horse.name });
-        return <EmptyState icon={Lock} title={t('hiddenTitle')} message={message} />;
-    }
-    if (!isOnline) return <OfflineState onRetry={() => void syncNow()} />;
-    return <LoadingState message={t('loadingHistory')} />;
-}
 
 function ReadinessCards({ horse, status }: { horse: Horse; status: HorseStatus }): ReactElement {
     const today = useToday();
@@ -77,7 +63,7 @@ function HorseReadiness({ horse }: { horse: Horse }): ReactElement {
             {status ? (
                 <ReadinessCards horse={horse} status={status} />
             ) : (
-                <UnavailableState horse={horse} />
+                <PartialHistoryState horse={horse} />
             )}
         </Screen>
     );

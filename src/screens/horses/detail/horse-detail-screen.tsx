@@ -6,11 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import type { Horse } from '@/api/types';
-import { Screen, SegmentedControl, useRefreshControl, VStack } from '@/components';
+import { Notice, Screen, SegmentedControl, useRefreshControl, VStack } from '@/components';
 import { useHorseSessions } from '@/hooks/use-history';
+import { useHistoryAccess } from '@/hooks/use-history-access';
 import { useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
 import { HorseRoute } from '@/screens/shared/horse-route';
+import { PartialHistoryState } from '@/screens/shared/partial-history-state';
 
 import { BestsTab } from './bests/bests-tab';
 import { CompareTab } from './compare/compare-tab';
@@ -18,12 +20,7 @@ import { WeekSection } from './history/week-section';
 import { findUnevenSessionIds, groupByWeek } from './history/weeks';
 import { HorseHeading } from './horse-heading';
 import { HorseMenu } from './horse-menu';
-import {
-    NoWorkState,
-    PartialHistoryNotice,
-    PartialHistoryState,
-    useHistoryAccess,
-} from './horse-states';
+import { NoWorkState } from './no-work-state';
 import { TrendsTab } from './trends/trends-tab';
 
 const TABS = ['history', 'trends', 'bests', 'compare'] as const;
@@ -38,7 +35,7 @@ const styles = StyleSheet.create((theme) => ({ panel: { paddingTop: theme.space(
 function TabPanel({ horse, tab }: { horse: Horse; tab: Tab }): ReactElement {
     const { t } = useTranslation('history');
     const access = useHistoryAccess(horse);
-    if (access !== 'complete') return <PartialHistoryState horse={horse} access={access} />;
+    if (access !== 'complete') return <PartialHistoryState horse={horse} />;
     switch (tab) {
         case 'trends':
             return <TrendsTab horse={horse} />;
@@ -88,7 +85,9 @@ function HorseDetail({ horse }: { horse: Horse }): ReactElement {
                 value={tab}
                 onChange={setTab}
             />
-            {!isComplete && listedWeeks.length > 0 && <PartialHistoryNotice access={access} />}
+            {!isComplete && listedWeeks.length > 0 && (
+                <Notice message={t(access === 'syncing' ? 'list.partial' : 'list.ownRidesOnly')} />
+            )}
         </VStack>
     );
 

@@ -13,13 +13,12 @@ import { ActionMenu } from '@/components';
 import { createHistoryCsv } from '@/export/history-csv';
 import { useFormat } from '@/hooks/use-format';
 import { useHorseSessions } from '@/hooks/use-history';
+import { useHistoryAccess } from '@/hooks/use-history-access';
 import { usePermissions } from '@/hooks/use-permissions';
 import { useTracks } from '@/hooks/use-records';
 import { useShareFile } from '@/hooks/use-share-file';
 import { useToday } from '@/hooks/use-today';
 import { canAddToHorse } from '@/screens/shared/horse-options';
-
-import { useHistoryAccess } from './horse-states';
 
 export function HorseMenu({ horse }: { horse: Horse }): ReactElement {
     const { t } = useTranslation('history');

@@ -15,7 +15,8 @@ import {
     Screen,
     Text,
 } from '@/components';
-import { useHorseSessions, useIsHistoryComplete } from '@/hooks/use-history';
+import { useHorseSessions } from '@/hooks/use-history';
+import { useHistoryAccess } from '@/hooks/use-history-access';
 import { useLiveState, useRecorder, useRecorderState } from '@/hooks/use-recorder';
 import { useHorse } from '@/hooks/use-records';
 import { formatCountdown, measureHeartRate } from '@/locale';
@@ -75,8 +76,7 @@ function useUsualRecovery(): UsualRecovery | null {
     const horseId = useRecorderState((state) => state.setup?.horseId ?? '');
     const startedAtMs = useRecorder().getHeader()?.startedAtMs;
     const sessions = useHorseSessions(horseId);
-    const isHistoryVisible = useHorse(horseId)?.isHistoryVisible ?? false;
-    const hasHistory = useIsHistoryComplete() && isHistoryVisible;
+    const hasHistory = useHistoryAccess(useHorse(horseId)) === 'complete';
     return useMemo(
         () =>
             hasHistory && startedAtMs !== undefined

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Session } from '@/api/types';
 import { Card, Screen } from '@/components';
-import { useHorseSessions, useIsHistoryComplete } from '@/hooks/use-history';
-import { usePermissions } from '@/hooks/use-permissions';
+import { useHorseSessions } from '@/hooks/use-history';
+import { useHistoryAccess } from '@/hooks/use-history-access';
 import { useHorse } from '@/hooks/use-records';
 import { useSyncNow } from '@/hooks/use-sync';
 import { DetailsState } from '@/screens/shared/details-state';
@@ -28,14 +28,13 @@ function Summary({ session }: { session: Session }): ReactElement {
     const { t } = useTranslation('summary');
     const horse = useHorse(session.horseId);
     const horseSessions = useHorseSessions(session.horseId);
-    const isHistoryComplete = useIsHistoryComplete();
-    const { canReadHistory } = usePermissions();
+    const historyAccess = useHistoryAccess(horse);
     const canEdit = useCanEditSession(session);
     const syncNow = useSyncNow();
     const { query, trace } = useSessionTrace(session);
 
     // A best or a "usual" computed from part of a history would be wrong.
-    const history = isHistoryComplete && horse && canReadHistory(horse) ? horseSessions : [];
+    const history = historyAccess === 'complete' ? horseSessions : [];
     const isRecorded = session.entryMethod === 'recorded';
     // Placeholder details predate the session's latest change, so they can lack its adjustment.
     const isAdjusted = session.weatherStatus === 'adjusted' && !query.isPlaceholderData;

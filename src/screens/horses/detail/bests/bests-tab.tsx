@@ -33,7 +33,7 @@ import {
 } from '@/locale';
 import { getBestRecovery, getBests, type DistanceBest } from '@/metrics/bests';
 
-import { NoWorkState } from '../horse-states';
+import { NoWorkState } from '../no-work-state';
 
 const COLUMN_COUNT = 2;
 

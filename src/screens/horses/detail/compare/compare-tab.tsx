@@ -12,7 +12,7 @@ import { DetailsState } from '@/screens/shared/details-state';
 import { useSessionTrace } from '@/screens/shared/use-session-trace';
 
 import { AdjustmentControl, useIsAdjusted } from '../figure-parts';
-import { NoWorkState } from '../horse-states';
+import { NoWorkState } from '../no-work-state';
 import { listSurfaces } from '../trends/build-trend';
 import {
     compareClosingTimes,

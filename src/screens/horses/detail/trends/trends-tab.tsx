@@ -14,7 +14,7 @@ import { TREND_METRICS, type TrendMetric } from '@/metrics/trends';
 
 import { getMetricLabel } from '../figure-format';
 import { AdjustmentControl, useIsAdjusted } from '../figure-parts';
-import { NoWorkState } from '../horse-states';
+import { NoWorkState } from '../no-work-state';
 import { buildTrend, listSurfaces, TREND_SOURCES } from './build-trend';
 import { TrendCard } from './trend-card';
 import { TrendEntries } from './trend-entries';
