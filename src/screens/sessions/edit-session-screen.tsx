@@ -17,9 +17,9 @@ import {
 import { useHorses, useStable, useTrack, useTracks } from '@/hooks/use-records';
 import { useStableActions } from '@/hooks/use-stable-actions';
 import { useToday } from '@/hooks/use-today';
-import { useTrySave } from '@/hooks/use-try-save';
 import { formatSessionStart, getGoingOptions, getIntensityOptions, getOptions } from '@/locale';
 import { canAddToHorse, createHorseOption } from '@/screens/shared/horse-options';
+import { trySave } from '@/screens/shared/try-save';
 
 import { SessionRoute } from './session-route';
 
@@ -38,7 +38,6 @@ function SessionEditor({ session }: { session: Session }): ReactElement {
     const { t } = useTranslation(['summary', 'common']);
     const today = useToday();
     const actions = useStableActions();
-    const trySave = useTrySave();
     const country = useStable()?.country ?? 'other';
     const horses = useHorses();
     const tracks = useTracks();

@@ -19,13 +19,13 @@ import { useFormat } from '@/hooks/use-format';
 import { useTrack } from '@/hooks/use-records';
 import { useSessionDetails } from '@/hooks/use-session-details';
 import { useStableActions } from '@/hooks/use-stable-actions';
-import { useTrySave } from '@/hooks/use-try-save';
 import { formatElapsed, formatNumber, measureHeartRate } from '@/locale';
 import { analyzeRecording } from '@/metrics/analyze-recording';
 import { getSessionLoad } from '@/metrics/load';
 import { buildSamples, getCountedRange } from '@/metrics/samples';
 import type { Recording, TimeRange } from '@/metrics/types';
 import { DetailsState } from '@/screens/shared/details-state';
+import { trySave } from '@/screens/shared/try-save';
 import { filterByTime } from '@/screens/shared/use-session-trace';
 
 import { SessionRoute } from './session-route';
@@ -72,7 +72,6 @@ function TrimEditor({
 }): ReactElement {
     const { t } = useTranslation('summary');
     const actions = useStableActions();
-    const trySave = useTrySave();
     const finishLine = useTrack(session.trackId)?.finishLine ?? null;
     const { stopTimeMs } = recording;
     const wholeRange = getCountedRange(recording, null);

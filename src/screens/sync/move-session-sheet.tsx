@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Horse } from '@/api/types';
 import { Avatar, SelectSheet } from '@/components';
-import { useTrySave } from '@/hooks/use-try-save';
+import { trySave } from '@/screens/shared/try-save';
 import type { OutboxEntry } from '@/sync/outbox-entry';
 import type { StableContext } from '@/sync/stable-context';
 
@@ -22,7 +22,6 @@ export function MoveSessionSheet({
 }: FixSheetProps & { horses: Horse[] }): ReactElement {
     const { t } = useTranslation('sync');
     const { repository, actions } = context;
-    const trySave = useTrySave();
     const currentHorseId = repository.get('sessions', entry.recordId)?.horseId;
     const options = horses
         .filter(({ id, archived }) => id !== currentHorseId && !archived)

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { requestConfirmation } from '@/components';
 import { useAccountMemberships, useStableId } from '@/hooks/use-account';
-import { useTrySave } from '@/hooks/use-try-save';
+import { trySave } from '@/screens/shared/try-save';
 import { isPendingRecording, type OutboxEntry } from '@/sync/outbox-entry';
 import type { StableContext } from '@/sync/stable-context';
 
@@ -32,7 +32,6 @@ export function useEntryFixes(
     const { t } = useTranslation(['sync', 'common']);
     const isOpenStable = useStableId() === stableId;
     const isMember = useAccountMemberships().some((item) => item.stableId === stableId);
-    const trySave = useTrySave();
     const isRecording = isPendingRecording(entry);
     const isRefused = entry.refusal !== null;
 

@@ -18,10 +18,10 @@ import {
 import { useFormat } from '@/hooks/use-format';
 import { useSession } from '@/hooks/use-history';
 import { useStableActions } from '@/hooks/use-stable-actions';
-import { useTrySave } from '@/hooks/use-try-save';
 import { analyzeRecording } from '@/metrics/analyze-recording';
 import type { Coordinate, FinishLine } from '@/metrics/types';
 import { DetailsState } from '@/screens/shared/details-state';
+import { trySave } from '@/screens/shared/try-save';
 import { useSessionTrace, type SessionTrace } from '@/screens/shared/use-session-trace';
 import {
     createFinishLine,
@@ -124,7 +124,6 @@ function FinishLineEditor({
 function FinishLineLoader({ track }: { track: Track }): ReactElement {
     const { t } = useTranslation(['tracks', 'common']);
     const actions = useStableActions();
-    const trySave = useTrySave();
     const chosenSession = useSession(useLocalSearchParams<{ sessionId?: string }>().sessionId);
     const recordedPoints = track.outline?.kind === 'recorded' ? track.outline.points : null;
     const latestSession = useLatestTrackSession(recordedPoints ? null : track.id);

@@ -21,8 +21,8 @@ import {
 } from '@/components';
 import { useStable, useTracks } from '@/hooks/use-records';
 import { useStableActions } from '@/hooks/use-stable-actions';
-import { useTrySave } from '@/hooks/use-try-save';
 import { getOptions } from '@/locale';
+import { trySave } from '@/screens/shared/try-save';
 
 import { OutlineFields } from './outline-fields';
 import { PositionFields } from './position-fields';
@@ -32,7 +32,6 @@ import { TrackRoute } from './track-route';
 function TrackEditor({ track }: { track: Track | null }): ReactElement {
     const { t } = useTranslation(['tracks', 'common']);
     const actions = useStableActions();
-    const trySave = useTrySave();
     const defaultTrackId = useStable()?.defaultTrackId ?? null;
     const otherTracks = useTracks().filter(({ id }) => id !== track?.id);
     const [initialValues] = useState(() =>

@@ -10,7 +10,7 @@ import { requestConfirmation, Row, RowGroup, showToast } from '@/components';
 import { useHorseSessions, useIsHistoryComplete } from '@/hooks/use-history';
 import { useIsHorseLimitReached } from '@/hooks/use-horse-limit';
 import { useStableActions } from '@/hooks/use-stable-actions';
-import { useTrySave } from '@/hooks/use-try-save';
+import { trySave } from '@/screens/shared/try-save';
 
 import type { HorseEditor } from './use-horse-editor';
 
@@ -22,7 +22,6 @@ interface RemovalActionsProps {
 export function RemovalActions({ horse, editor }: RemovalActionsProps): ReactElement {
     const { t } = useTranslation('horses');
     const actions = useStableActions();
-    const trySave = useTrySave();
     const isHorseLimitReached = useIsHorseLimitReached();
     const sessionCount = useHorseSessions(horse.id).length;
     const isCountKnown = useIsHistoryComplete() && sessionCount > 0;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Session } from '@/api/types';
 import { Notice, SelectSheet } from '@/components';
 import { useStableActions } from '@/hooks/use-stable-actions';
-import { useTrySave } from '@/hooks/use-try-save';
 import { formatDuration, getIntensityOptions } from '@/locale';
+import { trySave } from '@/screens/shared/try-save';
 
 /** Offers to count the time without heart rate at a chosen intensity. */
 export function LoadGapNotice({
@@ -17,7 +17,6 @@ export function LoadGapNotice({
 }): ReactElement | null {
     const { t } = useTranslation(['summary', 'common']);
     const actions = useStableActions();
-    const trySave = useTrySave();
     const [isOpen, setIsOpen] = useState(false);
     const { metrics, gapIntensity } = session;
     if (session.entryMethod === 'manual' || (!metrics.isLoadIncomplete && gapIntensity === null))

@@ -13,8 +13,8 @@ import { useFormat } from '@/hooks/use-format';
 import { usePermissions } from '@/hooks/use-permissions';
 import { useTrack } from '@/hooks/use-records';
 import { useStableActions } from '@/hooks/use-stable-actions';
-import { useTrySave } from '@/hooks/use-try-save';
 import { describeWork } from '@/locale';
+import { trySave } from '@/screens/shared/try-save';
 import type { SessionTrace } from '@/screens/shared/use-session-trace';
 import { createOutlinePoints } from '@/tracks/lap';
 import { filterPositioned, getCentre } from '@/tracks/path';
@@ -24,7 +24,6 @@ import { useExportActions } from './use-export-actions';
 function useTrackActions(session: Session, trace: SessionTrace | null): MenuAction[] {
     const { t } = useTranslation('summary');
     const actions = useStableActions();
-    const trySave = useTrySave();
     const track = useTrack(session.trackId);
     const { canManageStable } = usePermissions();
 
@@ -68,7 +67,6 @@ export function SummaryMenu({ session, trace, canEdit }: SummaryMenuProps): Reac
     const { t } = useTranslation('summary');
     const format = useFormat();
     const actions = useStableActions();
-    const trySave = useTrySave();
     const { canEditSession } = usePermissions();
     const trackActions = useTrackActions(session, trace);
     const exportActions = useExportActions(session, trace);
