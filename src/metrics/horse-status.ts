@@ -7,6 +7,8 @@ export const LOW_READINESS_SCORE = 60;
 
 export interface HorseStatus extends Readiness {
     lastWorkedDate: string | null;
+    /** The score lacks one of its components. */
+    isScoreEstimated: boolean;
     /** The horse is in work and its ACWR is above range. */
     isOverloaded: boolean;
     /** The horse has a symmetry flag, a load above range or a low readiness score. */
@@ -25,6 +27,7 @@ export function getHorseStatus(input: ReadinessInput, today: string): HorseStatu
         ...readiness,
         lastWorkedDate:
             findLast(input.workload, (row) => row.localDate <= today)?.localDate ?? null,
+        isScoreEstimated: score !== null && readiness.missingComponents.length > 0,
         isOverloaded,
         needsAttention: symmetryFlag !== null || isOverloaded || isScoreLow,
     };

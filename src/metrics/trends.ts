@@ -20,6 +20,11 @@ export const TREND_METRICS = [
 ] as const;
 export type TrendMetric = (typeof TREND_METRICS)[number];
 
+// A smaller change is within the measurement's noise, in Trends, Compare and reports alike.
+export const MIN_SPEED_CHANGE_MS = 0.3;
+export const MIN_RECOVERY_SCORE_CHANGE = 2;
+export const MIN_HEART_RATE_CHANGE_BPM = 3;
+
 const MIN_TREND_POINT_COUNT = 3;
 
 export interface TrendOptions {

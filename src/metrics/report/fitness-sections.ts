@@ -7,7 +7,12 @@ import { isFastGallop } from '../gallops';
 import { getComparableRecoveryScore } from '../recovery';
 import { roundTo } from '../rounding';
 import { getSymmetryFlag } from '../strides';
-import type { TrendPoint } from '../trends';
+import {
+    MIN_HEART_RATE_CHANGE_BPM,
+    MIN_RECOVERY_SCORE_CHANGE,
+    MIN_SPEED_CHANGE_MS,
+    type TrendPoint,
+} from '../trends';
 import { getMedianRecovery } from '../usual-recovery';
 import { assessTrend, classifyGain } from './assess-trend';
 import type {
@@ -18,10 +23,6 @@ import type {
     SymmetrySection,
 } from './types';
 
-/** About 1 km/h. */
-const MIN_SPEED_CHANGE_MS = 0.3;
-const MIN_RECOVERY_SCORE_CHANGE = 2;
-const MIN_HEART_RATE_CHANGE_BPM = 3;
 const MAX_CURVE_SESSION_COUNT = 3;
 
 function listPoints(

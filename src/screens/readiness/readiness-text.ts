@@ -25,7 +25,7 @@ export function describeReadiness(status: HorseStatus): { title: string; detail:
     const verdict = getVerdict(status);
     const title = i18n.t(`readiness:verdict.${verdict}`);
     const detail = i18n.t(`readiness:verdictDetail.${verdict}`);
-    if (status.score === null || status.missingComponents.length === 0) return { title, detail };
+    if (!status.isScoreEstimated) return { title, detail };
 
     const components = listMissingComponents(status);
     return verdict === 'high' || verdict === 'medium'

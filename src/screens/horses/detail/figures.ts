@@ -2,7 +2,12 @@
 
 import type { Session } from '@/api/types';
 import { getSessionLoad, isLoadIncomplete } from '@/metrics/load';
-import type { TrendMetric } from '@/metrics/trends';
+import {
+    MIN_HEART_RATE_CHANGE_BPM,
+    MIN_RECOVERY_SCORE_CHANGE,
+    MIN_SPEED_CHANGE_MS,
+    type TrendMetric,
+} from '@/metrics/trends';
 import type { TimedDistance } from '@/metrics/types';
 
 export type FigureKind = TrendMetric | 'heartRate' | 'distance';
@@ -23,16 +28,16 @@ interface FigureMeaning {
 }
 
 export const FIGURE_MEANINGS: Record<FigureKind, FigureMeaning> = {
-    topSpeed: { direction: 1, minChange: 0.3 },
+    topSpeed: { direction: 1, minChange: MIN_SPEED_CHANGE_MS },
     closingTime: { direction: -1, minChange: 0.3 },
-    recovery: { direction: 1, minChange: 2 },
-    v200: { direction: 1, minChange: 0.3 },
+    recovery: { direction: 1, minChange: MIN_RECOVERY_SCORE_CHANGE },
+    v200: { direction: 1, minChange: MIN_SPEED_CHANGE_MS },
     strideLength: { direction: 1, minChange: 0.05 },
     symmetry: { direction: -1, minChange: 2 },
     hrv: { direction: 1, minChange: 3 },
     load: { direction: 0, minChange: 5 },
     fastWork: { direction: 0, minChange: 100 },
-    heartRate: { direction: 0, minChange: 3 },
+    heartRate: { direction: 0, minChange: MIN_HEART_RATE_CHANGE_BPM },
     distance: { direction: 0, minChange: 100 },
 };
 

@@ -31,7 +31,7 @@ interface ReadinessButtonProps {
 function ReadinessButton({ horse, status }: ReadinessButtonProps): ReactElement {
     const { t } = useTranslation(['history', 'horses']);
     const score = status?.score ?? null;
-    const isEstimate = score !== null && status?.missingComponents.length !== 0;
+    const isEstimate = status?.isScoreEstimated ?? false;
     return (
         <Touchable
             aria-label={t(isEstimate ? 'header.openEstimate' : 'header.openReadiness', {

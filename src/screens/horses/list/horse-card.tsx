@@ -45,7 +45,7 @@ function describeRecentWork({ acwr, lastWorkedDate }: HorseStatus, today: string
 function ReadinessRing({ status }: { status: HorseStatus | null }): ReactElement {
     const { t } = useTranslation('horses');
     const score = status?.score ?? null;
-    const isEstimate = score !== null && status?.missingComponents.length !== 0;
+    const isEstimate = status?.isScoreEstimated ?? false;
     return (
         <VStack gap={1} align="center">
             <ScoreRing score={score} label={t('card.readiness')} size={RING_SIZE} />
