@@ -55,7 +55,7 @@ export function createCsvUnits(format: UnitFormat): CsvUnits {
         convertDistance: isMetric
             ? createConverter((distanceM) => distanceM, 1)
             : createConverter((distanceM) => distanceM / FURLONG_M, 3),
-        convertTemperature: createConverter((tempC) => (isMetric ? tempC : tempC * 1.8 + 32), 1),
+        convertTemperature: createConverter(format.convertTemperature, 1),
     };
 }
 

@@ -25,7 +25,7 @@ function formatBoolean(value: boolean): string {
 
 /** Times are in tenths, as on screen: the measurement does not support hundredths. */
 function roundTime(timeS: number | undefined): number | null {
-    return timeS === undefined ? null : Math.round(timeS * 10) / 10;
+    return roundTo(timeS ?? null, 1);
 }
 
 function createDescriptionColumns({ horseName, tracks }: HistoryExport): Column<Session>[] {

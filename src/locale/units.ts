@@ -1,10 +1,11 @@
+import { FURLONG_M, SECTIONAL_LENGTH_M } from '@/metrics/constants';
 import type { UnitSystem } from '@/metrics/types';
 
 import { i18n } from './i18n';
 import { createMeasurement, formatMeasurement, MISSING_VALUE, type Measurement } from './numbers';
 
 const METRES_PER_MILE = 1609.344;
-const METRES_PER_FURLONG = METRES_PER_MILE / 8;
+
 const METRES_PER_FOOT = 0.3048;
 /** From this distance on, kilometres or miles replace metres or furlongs. */
 const LONG_DISTANCE_M = 10_000;
@@ -15,7 +16,7 @@ const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 const UNIT_DEFINITIONS = {
     metric: {
-        sectionalLengthM: 200,
+        sectionalLengthM: SECTIONAL_LENGTH_M.metric,
         speed: { factor: 3.6, key: 'units.kilometresPerHour' },
         distance: { factor: 1, fractionDigits: 0, key: 'units.metres' },
         longDistance: { factor: 1 / 1000, key: 'units.kilometres' },
@@ -24,9 +25,9 @@ const UNIT_DEFINITIONS = {
         paceKey: 'units.secondsPer200Metres',
     },
     imperial: {
-        sectionalLengthM: METRES_PER_FURLONG,
+        sectionalLengthM: SECTIONAL_LENGTH_M.imperial,
         speed: { factor: 3600 / METRES_PER_MILE, key: 'units.milesPerHour' },
-        distance: { factor: 1 / METRES_PER_FURLONG, fractionDigits: 1, key: 'units.furlongs' },
+        distance: { factor: 1 / FURLONG_M, fractionDigits: 1, key: 'units.furlongs' },
         longDistance: { factor: 1 / METRES_PER_MILE, key: 'units.miles' },
         length: { factor: 1 / METRES_PER_FOOT, fractionDigits: 1, key: 'units.feet' },
         temperature: { factor: 1.8, offset: 32, key: 'units.fahrenheit' },
@@ -45,6 +46,7 @@ export interface UnitFormat {
     convertSpeed: (speedMs: number) => number;
     /** Metres to metres or feet, for chart axes. */
     convertLength: (lengthM: number) => number;
+    convertTemperature: (tempC: number) => number;
     measureSpeed: (speedMs: number | null) => Measurement;
     measureDistance: (distanceM: number | null) => Measurement;
     measurePace: (speedMs: number | null) => Measurement;
@@ -120,6 +122,7 @@ export function createUnitFormat(units: UnitSystem): UnitFormat {
         lengthUnit,
         convertSpeed: (speedMs) => speedMs * speed.factor,
         convertLength: (lengthM) => lengthM * length.factor,
+        convertTemperature: (tempC) => tempC * temperature.factor + temperature.offset,
         measureSpeed,
         measureDistance,
         measurePace,

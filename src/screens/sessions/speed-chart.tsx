@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +33,7 @@ export function SpeedChart({
     const getX = ({ timeMs, distanceM }: Sample): number =>
         xAxis === 'time' ? timeMs : (distanceM ?? 0) - startDistanceM;
     const formatX = (x: number): string =>
-        xAxis === 'time' ? formatElapsed(x) : format.formatDistance(Math.round(x / 10) * 10);
+        xAxis === 'time' ? formatElapsed(x) : format.formatDistance(round(x, -1));
     const [firstX, lastX] = [getX(samples[0]), getX(samples[samples.length - 1])];
     const hasHeartRate = samples.some(({ hr }) => hr !== null);
     const hasSpeed = samples.some(({ speedMs }) => speedMs !== null);

@@ -8,6 +8,7 @@ import {
     type UnitFormat,
 } from '@/locale';
 import { FURLONG_M, HEADLINE_DISTANCE_M } from '@/metrics/constants';
+import { roundTo } from '@/metrics/rounding';
 import type { TrendMetric } from '@/metrics/trends';
 
 import type { FigureKind } from './figures';
@@ -70,7 +71,7 @@ export function createFigureFormat(kind: FigureKind, format: UnitFormat): Figure
     }
 
     function getShownValue(value: number): number {
-        if (isTime) return Math.round(value * 10) / 10;
+        if (isTime) return roundTo(value, 1);
         return Number((value * factor).toFixed(fractionDigits));
     }
 

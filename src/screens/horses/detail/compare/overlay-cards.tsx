@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +15,6 @@ import { SESSION_COLORS } from './comparison-table';
 import { buildOverlay } from './overlay';
 
 const RECOVERY_TICK_TIMES_MS = [0, 60_000, 120_000, RECOVERY_DURATION_MS];
-const DISTANCE_STEP_M = 10;
 
 interface OverlayChartProps {
     title: string;
@@ -82,7 +82,7 @@ export function EffortCards({ traces, sessionLabels }: EffortCardsProps): ReactE
 
     function formatX(x: number): string {
         if (axis === 'time') return formatElapsed(x);
-        const distanceM = Math.round(-x / DISTANCE_STEP_M) * DISTANCE_STEP_M;
+        const distanceM = round(-x, -1);
         if (distanceM === 0) return t('compare.finish');
         return t('compare.toFinish', { distance: format.formatDistance(distanceM) });
     }
