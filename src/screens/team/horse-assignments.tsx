@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/error-messages';
+import { sendHorseAssignment } from '@/api/horse-assignment';
 import type { Horse, Membership } from '@/api/types';
 import { Avatar, CheckRow, Row, RowGroup, showToast } from '@/components';
+import { useOnlineMutation } from '@/hooks/use-online-mutation';
 import { useHorses } from '@/hooks/use-records';
 
-import { useHorseAssignment } from './use-team-mutations';
-
 function AssignmentRow({ member, horse }: { member: Membership; horse: Horse }): ReactElement {
-    const { mutate, isPending, variables } = useHorseAssignment(member.id);
+    const { mutate, isPending, variables } = useOnlineMutation(sendHorseAssignment);
 
     function setAssigned(isAssigned: boolean): void {
         if (isPending) return;
         mutate(
-            { horseId: horse.id, isAssigned },
+            { membershipId: member.id, horseId: horse.id, isAssigned },
             { onError: (error) => showToast(getErrorMessage(error)) },
         );
     }

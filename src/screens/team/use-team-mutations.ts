@@ -21,16 +21,3 @@ export function useMemberAction(id: string, action: 'resend' | 'revoke'): Mutati
         ),
     );
 }
-
-interface Assignment {
-    horseId: string;
-    isAssigned: boolean;
-}
-
-export function useHorseAssignment(id: string): Mutation<Assignment> {
-    return useOnlineMutation(({ api, stableId }, { horseId, isAssigned }: Assignment) => {
-        const path = '/memberships/{id}/horses/{horseId}';
-        const options = { params: { path: { id, horseId }, query: { stableId } } };
-        return unwrapResponse(isAssigned ? api.PUT(path, options) : api.DELETE(path, options));
-    });
-}

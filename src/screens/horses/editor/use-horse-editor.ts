@@ -4,7 +4,7 @@ import pick from 'lodash/pick';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
-import { unwrapResponse } from '@/api/client';
+import { sendHorseAssignment } from '@/api/horse-assignment';
 import type { Horse, Stable } from '@/api/types';
 import { useUnsavedChangesGuard } from '@/components';
 import { useFormSubmission, type FormSubmission } from '@/hooks/use-form-submission';
@@ -39,16 +39,14 @@ interface AssignmentChanges {
 }
 
 async function sendAssignments(
-    { api, stableId }: MutationContext,
+    context: MutationContext,
     { horseId, addedIds, removedIds }: AssignmentChanges,
 ): Promise<void> {
-    const route = '/memberships/{id}/horses/{horseId}';
-    const query = { stableId };
-    for (const id of removedIds) {
-        await unwrapResponse(api.DELETE(route, { params: { query, path: { id, horseId } } }));
+    for (const membershipId of removedIds) {
+        await sendHorseAssignment(context, { membershipId, horseId, isAssigned: false });
     }
-    for (const id of addedIds) {
-        await unwrapResponse(api.PUT(route, { params: { query, path: { id, horseId } } }));
+    for (const membershipId of addedIds) {
+        await sendHorseAssignment(context, { membershipId, horseId, isAssigned: true });
     }
 }
 
