@@ -42,6 +42,7 @@ export { Card } from './layout/card';
 export { goBack } from './layout/go-back';
 export { AccentHeader } from './layout/headers';
 export { CardHeading, PageHeading, SectionHeading } from './layout/headings';
+export { FIXED_SCROLL_POSITION } from './layout/list-props';
 export { Row, RowGroup, RowList } from './layout/row';
 export { FLOATING_ACTION_CLEARANCE } from './layout/screen-frame';
 export { EditorScreen, Screen, TabScreen } from './layout/screens';

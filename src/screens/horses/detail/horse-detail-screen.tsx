@@ -6,7 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import type { Horse } from '@/api/types';
-import { Notice, Screen, SegmentedControl, useRefreshControl, VStack } from '@/components';
+import {
+    FIXED_SCROLL_POSITION,
+    Notice,
+    Screen,
+    SegmentedControl,
+    useRefreshControl,
+    VStack,
+} from '@/components';
 import { useHorseSessions } from '@/hooks/use-history';
 import { useHistoryAccess } from '@/hooks/use-history-access';
 import { useSyncNow } from '@/hooks/use-sync';
@@ -24,8 +31,6 @@ import { NoWorkState } from './no-work-state';
 import { TrendsTab } from './trends/trends-tab';
 
 const TABS = ['history', 'trends', 'bests', 'compare'] as const;
-/** A new week is inserted at the top, and must not be scrolled out of view. */
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 type Tab = (typeof TABS)[number];
 

@@ -9,6 +9,7 @@ import type { Horse } from '@/api/types';
 import {
     Chips,
     EmptyState,
+    FIXED_SCROLL_POSITION,
     FLOATING_ACTION_CLEARANCE,
     useRefreshControl,
     VStack,
@@ -31,8 +32,6 @@ import { StableNotices } from './stable-notices';
 
 /** These filters are offered even when no horse matches. */
 const PERMANENT_FILTERS: HorseFilter[] = ['all', 'attention', 'peaking'];
-/** The list reorders by status, and must not scroll to follow a card. */
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 const styles = StyleSheet.create((theme) => ({
     header: { paddingTop: theme.space(1), paddingBottom: theme.space(2) },

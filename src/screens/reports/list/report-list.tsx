@@ -8,15 +8,12 @@ import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import type { Report } from '@/api/types';
-import { Notice, useRefreshControl } from '@/components';
+import { FIXED_SCROLL_POSITION, Notice, useRefreshControl } from '@/components';
 import { useUnreadReportIds } from '@/hooks/use-reports';
 import { useIsOnline, useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
 
 import { HorseReportsCard } from './horse-reports-card';
-
-/** The list must not scroll past the offline notice when that appears. */
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 const styles = StyleSheet.create((theme) => ({ notice: { paddingBottom: theme.space(2) } }));
 
