@@ -4,7 +4,7 @@ import type { Sensor } from '@/api/types';
 import { buildKits, getRecordingSensors, type Kit } from '@/sensors/kits';
 
 import { useSensors, useSensorSets } from './use-records';
-import { useRememberedChoice } from './use-remembered-choice';
+import { useRememberedChoice } from './use-stored-choice';
 
 export interface SensorKitChoice {
     kits: Kit[];

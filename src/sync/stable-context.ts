@@ -2,10 +2,7 @@ import type { ApiClient } from '@/api/client';
 import { getLocalDate } from '@/locale';
 import type { Services } from '@/services';
 import { openScopedStorage, type Scope } from '@/storage/scopes';
-import {
-    createRememberedChoicesStore,
-    type RememberedChoicesStore,
-} from '@/stores/remembered-choices';
+import { createRememberedChoicesStore, type RememberedChoicesStore } from '@/stores/choices';
 
 import { createStableActions, type StableActions } from './actions';
 import { openRepository, type Repository } from './repository';

@@ -9,7 +9,7 @@ import { buildSnapshot, selectSessionsInRange } from '@/metrics/report/build-sna
 import { findFastestFinish } from '@/metrics/report/time-sections';
 import type { SectionKind } from '@/metrics/report/types';
 import { createRecordInput } from '@/screens/reports/builder/record-input';
-import { DEFAULT_CHOICES } from '@/screens/reports/builder/remembered-reports';
+import { DEFAULT_CHOICES } from '@/screens/reports/builder/report-choices';
 
 import type { SeedStable } from './stables';
 

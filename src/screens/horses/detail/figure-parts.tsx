@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl, Text, VStack } from '@/components';
-import { useRememberedChoice } from '@/hooks/use-remembered-choice';
+import { useRememberedChoice } from '@/hooks/use-stored-choice';
 
 import type { Caveat, Figure } from './figures';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Horse, Membership, Track } from '@/api/types';
 import { useMembership } from '@/hooks/use-account';
 import { useHorses, useMembers, useTracks } from '@/hooks/use-records';
-import { useRememberedChoice } from '@/hooks/use-remembered-choice';
+import { useRememberedChoice } from '@/hooks/use-stored-choice';
 
 export interface SessionChoices {
     horses: Horse[];

@@ -1,9 +1,4 @@
-import {
-    DEFAULT_CHOICES,
-    recallChoices,
-    recallOwnerIds,
-    rememberReport,
-} from './remembered-reports';
+import { DEFAULT_CHOICES, recallChoices, recallOwnerIds, rememberReport } from './report-choices';
 import { getPresetRange, reportFormSchema } from './report-form';
 
 const remembered = [

@@ -18,7 +18,7 @@ import {
     useUnsavedChangesGuard,
     VStack,
 } from '@/components';
-import { useRememberedChoice } from '@/hooks/use-remembered-choice';
+import { useRememberedChoice } from '@/hooks/use-stored-choice';
 import { useToday } from '@/hooks/use-today';
 import { formatDateRange } from '@/locale';
 
@@ -29,7 +29,7 @@ import {
     REMEMBERED_REPORTS_KEY,
     rememberReport,
     type RememberedReports,
-} from './remembered-reports';
+} from './report-choices';
 import {
     getPresetRange,
     getReportRange,
