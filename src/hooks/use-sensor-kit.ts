@@ -4,7 +4,7 @@ import type { Sensor } from '@/api/types';
 import { buildKits, getRecordingSensors, type Kit } from '@/sensors/kits';
 
 import { useSensors, useSensorSets } from './use-records';
-import { useRememberedChoice } from './use-stored-choice';
+import { useStoredChoice } from './use-stored-choice';
 
 export interface SensorKitChoice {
     kits: Kit[];
@@ -22,7 +22,7 @@ export interface SensorKitChoice {
 export function useSensorKit(): SensorKitChoice {
     const sensorSets = useSensorSets();
     const allSensors = useSensors();
-    const [kitId, selectKit] = useRememberedChoice<string>('sensorKit');
+    const [kitId, selectKit] = useStoredChoice<string>('sensorKit');
 
     return useMemo(() => {
         const kits = buildKits(sensorSets, allSensors);

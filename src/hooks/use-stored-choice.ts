@@ -2,16 +2,16 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { subscribeToNothing, useStableContext } from './use-stable-context';
 
-/** Remembers a JSON value under `key`, for this user and stable, across launches. */
-export function useRememberedChoice<Value>(key: string): [Value | null, (value: Value) => void] {
+/** Stores a JSON value under `key`, for this user and stable, across launches. */
+export function useStoredChoice<Value>(key: string): [Value | null, (value: Value) => void] {
     const store = useStableContext()?.choices;
     const choice = useSyncExternalStore(
         store?.subscribe ?? subscribeToNothing,
         () => (store?.getState()[key] as Value | undefined) ?? null,
     );
-    const rememberChoice = useCallback(
+    const storeChoice = useCallback(
         (value: Value) => store?.setState({ [key]: value }),
         [store, key],
     );
-    return [choice, rememberChoice];
+    return [choice, storeChoice];
 }

@@ -4,12 +4,12 @@ import type { KeyValueStore } from '@/services/storage/types';
 import { readJson, writeJsonIfPossible } from '@/storage/json';
 
 /** The last choices made in forms, by a key that each feature defines. Values are JSON. */
-export type RememberedChoicesStore = StoreApi<Record<string, unknown>>;
+export type ChoicesStore = StoreApi<Record<string, unknown>>;
 
 const CHOICES_KEY = 'choices';
 
 /** Creates a store that persists every `setState`. */
-export function createRememberedChoicesStore(keyValueStore: KeyValueStore): RememberedChoicesStore {
+export function createChoicesStore(keyValueStore: KeyValueStore): ChoicesStore {
     const store = createStore(
         () => readJson<Record<string, unknown>>(keyValueStore, CHOICES_KEY) ?? {},
     );

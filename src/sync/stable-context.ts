@@ -2,7 +2,7 @@ import type { ApiClient } from '@/api/client';
 import { getLocalDate } from '@/locale';
 import type { Services } from '@/services';
 import { openScopedStorage, type Scope } from '@/storage/scopes';
-import { createRememberedChoicesStore, type RememberedChoicesStore } from '@/stores/choices';
+import { createChoicesStore, type ChoicesStore } from '@/stores/choices';
 
 import { createStableActions, type StableActions } from './actions';
 import { openRepository, type Repository } from './repository';
@@ -13,7 +13,7 @@ export interface StableContext extends Scope {
     repository: Repository;
     actions: StableActions;
     syncEngine: SyncEngine;
-    choices: RememberedChoicesStore;
+    choices: ChoicesStore;
 }
 
 export type DataServices = Pick<Services, 'clock' | 'lifecycle' | 'network' | 'random' | 'storage'>;
@@ -47,6 +47,6 @@ export function openStableContext({ scope, ...options }: StableContextOptions): 
             repository,
             onEnqueue: syncEngine.requestSync,
         }),
-        choices: createRememberedChoicesStore(storage.getStore('choices')),
+        choices: createChoicesStore(storage.getStore('choices')),
     };
 }

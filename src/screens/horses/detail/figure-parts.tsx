@@ -3,20 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl, Text, VStack } from '@/components';
-import { useRememberedChoice } from '@/hooks/use-stored-choice';
+import { useStoredChoice } from '@/hooks/use-stored-choice';
 
 import type { Caveat, Figure } from './figures';
 
 const CHOICE_KEY = 'isWeatherAdjusted';
 
 export function useIsAdjusted(): boolean {
-    return useRememberedChoice<boolean>(CHOICE_KEY)[0] ?? false;
+    return useStoredChoice<boolean>(CHOICE_KEY)[0] ?? false;
 }
 
 /** Sets the value of `useIsAdjusted`, which Trends and Compare share. */
 export function AdjustmentControl(): ReactElement {
     const { t } = useTranslation('history');
-    const [isAdjusted, rememberChoice] = useRememberedChoice<boolean>(CHOICE_KEY);
+    const [isAdjusted, storeChoice] = useStoredChoice<boolean>(CHOICE_KEY);
     return (
         <SegmentedControl
             label={t('times.label')}
@@ -25,7 +25,7 @@ export function AdjustmentControl(): ReactElement {
                 { value: true, label: t('times.adjusted') },
             ]}
             value={isAdjusted ?? false}
-            onChange={rememberChoice}
+            onChange={storeChoice}
         />
     );
 }

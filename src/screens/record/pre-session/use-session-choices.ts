@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Horse, Membership, Track } from '@/api/types';
 import { useMembership } from '@/hooks/use-account';
 import { useHorses, useMembers, useTracks } from '@/hooks/use-records';
-import { useRememberedChoice } from '@/hooks/use-stored-choice';
+import { useStoredChoice } from '@/hooks/use-stored-choice';
 
 export interface SessionChoices {
     horses: Horse[];
@@ -19,7 +19,7 @@ export interface SessionChoices {
     selectTrack(trackId: string | null): void;
 }
 
-/** The horse is chosen for each session. The rider and track are remembered. */
+/** The horse is chosen for each session. The rider and track are stored. */
 export function useSessionChoices(initialHorseId: string | undefined): SessionChoices {
     const membership = useMembership();
     const horses = useHorses().filter((horse) => !horse.archived);
@@ -28,8 +28,8 @@ export function useSessionChoices(initialHorseId: string | undefined): SessionCh
         ({ id, role, status }) => id !== membership?.id && role === 'jockey' && status === 'active',
     );
     const [horseId, selectHorse] = useState(initialHorseId);
-    const [riderId, selectRider] = useRememberedChoice<string | null>('rider');
-    const [trackChoice, rememberTrack] = useRememberedChoice<{ id: string | null }>('track');
+    const [riderId, selectRider] = useStoredChoice<string | null>('rider');
+    const [trackChoice, storeTrack] = useStoredChoice<{ id: string | null }>('track');
 
     const defaultTrack = trackChoice?.id === null ? null : (tracks.at(0) ?? null);
     return {
@@ -41,6 +41,6 @@ export function useSessionChoices(initialHorseId: string | undefined): SessionCh
         selectRider,
         tracks,
         track: tracks.find(({ id }) => id === trackChoice?.id) ?? defaultTrack,
-        selectTrack: (id) => rememberTrack({ id }),
+        selectTrack: (id) => storeTrack({ id }),
     };
 }

@@ -1,36 +1,41 @@
-import { DEFAULT_CHOICES, recallChoices, recallOwnerIds, rememberReport } from './report-choices';
+import {
+    DEFAULT_CHOICES,
+    getInitialChoices,
+    getInitialOwnerIds,
+    addReportChoices,
+} from './report-choices';
 import { getPresetRange, reportFormSchema } from './report-form';
 
-const remembered = [
+const storedChoices = [
     { horseId: 'horse', ownerIds: ['a'], preset: 'days90', sections: ['bests', 'notes'] },
     { horseId: 'horse', ownerIds: ['b'], preset: 'custom', sections: ['bests', 'speed'] },
-].reduce(rememberReport, {});
+].reduce(addReportChoices, {});
 
 test('each owner of a horse keeps their own choices', () => {
-    expect(recallChoices(remembered, 'horse', ['a'])).toEqual({
+    expect(getInitialChoices(storedChoices, 'horse', ['a'])).toEqual({
         preset: 'days90',
         sections: ['bests', 'notes'],
     });
 });
 
 test('several owners start with the sections that all of them had', () => {
-    expect(recallChoices(remembered, 'horse', ['a', 'b']).sections).toEqual(['bests']);
+    expect(getInitialChoices(storedChoices, 'horse', ['a', 'b']).sections).toEqual(['bests']);
 });
 
 test('a new owner does not inherit a section that is off by default', () => {
-    expect(recallChoices(remembered, 'horse', ['a', 'new']).sections).toEqual(['bests']);
+    expect(getInitialChoices(storedChoices, 'horse', ['a', 'new']).sections).toEqual(['bests']);
 });
 
 test('another horse starts from the defaults', () => {
-    expect(recallChoices(remembered, 'other', ['a'])).toEqual(DEFAULT_CHOICES);
+    expect(getInitialChoices(storedChoices, 'other', ['a'])).toEqual(DEFAULT_CHOICES);
 });
 
-test('a custom range is not remembered', () => {
-    expect(recallChoices(remembered, 'horse', ['b']).preset).toBe(DEFAULT_CHOICES.preset);
+test('a custom range is not stored', () => {
+    expect(getInitialChoices(storedChoices, 'horse', ['b']).preset).toBe(DEFAULT_CHOICES.preset);
 });
 
 test('an owner who left the horse is not selected', () => {
-    expect(recallOwnerIds(remembered, { id: 'horse', ownerIds: ['a'] })).toEqual(['a']);
+    expect(getInitialOwnerIds(storedChoices, { id: 'horse', ownerIds: ['a'] })).toEqual(['a']);
 });
 
 test.each([

@@ -18,17 +18,17 @@ import {
     useUnsavedChangesGuard,
     VStack,
 } from '@/components';
-import { useRememberedChoice } from '@/hooks/use-stored-choice';
+import { useStoredChoice } from '@/hooks/use-stored-choice';
 import { useToday } from '@/hooks/use-today';
 import { formatDateRange } from '@/locale';
 
 import { AudienceRows } from './audience-rows';
 import {
-    recallChoices,
-    recallOwnerIds,
-    REMEMBERED_REPORTS_KEY,
-    rememberReport,
-    type RememberedReports,
+    getInitialChoices,
+    getInitialOwnerIds,
+    REPORT_CHOICES_KEY,
+    addReportChoices,
+    type StoredReportChoices,
 } from './report-choices';
 import {
     getPresetRange,
@@ -42,16 +42,16 @@ import { SectionSwitches } from './section-switches';
 import { useSnapshotSource } from './use-snapshot-source';
 
 function createInitialValues(
-    remembered: RememberedReports,
+    storedChoices: StoredReportChoices,
     horse: Horse | undefined,
     today: string,
 ): ReportFormValues {
     const horseId = horse?.id ?? '';
-    const ownerIds = horse ? recallOwnerIds(remembered, horse) : [];
+    const ownerIds = horse ? getInitialOwnerIds(storedChoices, horse) : [];
     return {
         horseId,
         ownerIds,
-        ...recallChoices(remembered, horseId, ownerIds),
+        ...getInitialChoices(storedChoices, horseId, ownerIds),
         customRange: getPresetRange('days30', today),
         comment: '',
     };
@@ -65,12 +65,11 @@ interface ReportBuilderProps {
 export function ReportBuilder({ horses, initialHorse }: ReportBuilderProps): ReactElement {
     const { t } = useTranslation(['reports', 'common']);
     const today = useToday();
-    const [storedChoices, storeChoices] =
-        useRememberedChoice<RememberedReports>(REMEMBERED_REPORTS_KEY);
-    const remembered = storedChoices ?? {};
+    const [storedValue, storeChoices] = useStoredChoice<StoredReportChoices>(REPORT_CHOICES_KEY);
+    const storedChoices = storedValue ?? {};
     const form = useForm<ReportFormValues>({
         resolver: zodResolver(reportFormSchema),
-        defaultValues: createInitialValues(remembered, initialHorse, today),
+        defaultValues: createInitialValues(storedChoices, initialHorse, today),
     });
     const { control, formState } = form;
     const [horseId, ownerIds, preset, customRange, sections, comment] = useWatch({
@@ -85,12 +84,12 @@ export function ReportBuilder({ horses, initialHorse }: ReportBuilderProps): Rea
     const detailsStatus = sections.includes('sectionals') ? source.detailsQuery.status : 'success';
 
     function selectHorse(horse: Horse): void {
-        form.reset({ ...createInitialValues(remembered, horse, today), comment });
+        form.reset({ ...createInitialValues(storedChoices, horse, today), comment });
         setAreSectionsEdited(false);
     }
 
     function selectOwners(selectedIds: string[]): void {
-        const choices = recallChoices(remembered, horseId, selectedIds);
+        const choices = getInitialChoices(storedChoices, horseId, selectedIds);
         form.setValue('ownerIds', selectedIds);
         if (!areSectionsEdited) form.setValue('sections', choices.sections);
         if (!formState.dirtyFields.preset) form.setValue('preset', choices.preset);
@@ -103,7 +102,7 @@ export function ReportBuilder({ horses, initialHorse }: ReportBuilderProps): Rea
     }
 
     function openReport(values: ReportFormValues, reportId: string): void {
-        storeChoices(rememberReport(remembered, values));
+        storeChoices(addReportChoices(storedChoices, values));
         showToast(t('preview.published', { count: values.ownerIds.length }));
         leaveScreen(() => router.replace(`/reports/${reportId}`));
     }

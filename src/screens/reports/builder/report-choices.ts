@@ -5,7 +5,7 @@ import type { SectionKind } from '@/metrics/report/types';
 
 import type { RangePreset, ReportFormValues } from './report-form';
 
-export const REMEMBERED_REPORTS_KEY = 'reports';
+export const REPORT_CHOICES_KEY = 'reports';
 
 interface ReportChoices {
     preset: RangePreset;
@@ -13,7 +13,7 @@ interface ReportChoices {
 }
 
 /** The last published choices, by horse id. */
-export type RememberedReports = Partial<
+export type StoredReportChoices = Partial<
     Record<string, { ownerIds: string[]; choicesByOwnerId: Partial<Record<string, ReportChoices>> }>
 >;
 
@@ -23,22 +23,22 @@ export const DEFAULT_CHOICES: ReportChoices = {
 };
 
 /** The last report's owners who are still assigned, or else all of the horse's owners. */
-export function recallOwnerIds(
-    remembered: RememberedReports,
+export function getInitialOwnerIds(
+    storedChoices: StoredReportChoices,
     horse: Pick<Horse, 'id' | 'ownerIds'>,
 ): string[] {
-    const ownerIds = intersection(remembered[horse.id]?.ownerIds ?? [], horse.ownerIds);
+    const ownerIds = intersection(storedChoices[horse.id]?.ownerIds ?? [], horse.ownerIds);
     return ownerIds.length > 0 ? ownerIds : horse.ownerIds;
 }
 
 /** A section is on only if it was on for each of `ownerIds`, so none gets more than last time. */
-export function recallChoices(
-    remembered: RememberedReports,
+export function getInitialChoices(
+    storedChoices: StoredReportChoices,
     horseId: string,
     ownerIds: readonly string[],
 ): ReportChoices {
     const choices = ownerIds.map(
-        (ownerId) => remembered[horseId]?.choicesByOwnerId[ownerId] ?? DEFAULT_CHOICES,
+        (ownerId) => storedChoices[horseId]?.choicesByOwnerId[ownerId] ?? DEFAULT_CHOICES,
     );
     if (choices.length === 0) return DEFAULT_CHOICES;
     return {
@@ -47,15 +47,15 @@ export function recallChoices(
     };
 }
 
-/** A custom range is not remembered, because its dates are of no use to the next report. */
-export function rememberReport(
-    remembered: RememberedReports,
+/** A custom range is not stored, because its dates are of no use to the next report. */
+export function addReportChoices(
+    storedChoices: StoredReportChoices,
     { horseId, ownerIds, preset, sections }: Omit<ReportFormValues, 'customRange' | 'comment'>,
-): RememberedReports {
+): StoredReportChoices {
     const choices = { preset: preset === 'custom' ? DEFAULT_CHOICES.preset : preset, sections };
     const choicesByOwnerId = {
-        ...remembered[horseId]?.choicesByOwnerId,
+        ...storedChoices[horseId]?.choicesByOwnerId,
         ...Object.fromEntries(ownerIds.map((ownerId) => [ownerId, choices])),
     };
-    return { ...remembered, [horseId]: { ownerIds, choicesByOwnerId } };
+    return { ...storedChoices, [horseId]: { ownerIds, choicesByOwnerId } };
 }
