@@ -11,7 +11,7 @@ import { FAKE_KITS } from './kits';
 import type { FakePeripheral } from './peripherals';
 import {
     answerPermissionRequest,
-    watchSetting,
+    subscribeToSetting,
     type FakeSettings,
     type SettingsStore,
 } from './settings';
@@ -90,7 +90,7 @@ export function createFakeBluetooth(
         requestPermission: async () => answerPermissionRequest(settings, 'bluetoothPermission'),
         onStateChange: (listener) => {
             listener(selectState(settings.getState()));
-            return watchSetting(settings, selectState, listener);
+            return subscribeToSetting(settings, selectState, listener);
         },
         scan: (serviceUuids, onAdvertisement, onError) =>
             clock.setInterval(() => {

@@ -1,6 +1,6 @@
 import type { NetworkService } from '@/services/network/types';
 
-import { watchSetting, type SettingsStore } from './settings';
+import { subscribeToSetting, type SettingsStore } from './settings';
 
 function createNetworkError(): TypeError {
     return new TypeError('Network request failed');
@@ -31,6 +31,6 @@ export function createFakeNetwork(
         },
         isOnline: () => !settings.getState().isAirplaneMode,
         onOnlineChange: (listener) =>
-            watchSetting(settings, (state) => !state.isAirplaneMode, listener),
+            subscribeToSetting(settings, (state) => !state.isAirplaneMode, listener),
     };
 }

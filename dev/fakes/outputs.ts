@@ -8,7 +8,7 @@ import type { SpeechService } from '@/services/speech/types';
 import type { ViewCaptureService } from '@/services/view-capture/types';
 
 import { appendToLog, type OutputLogStore } from './output-log';
-import { watchSetting, type SettingsStore } from './settings';
+import { subscribeToSetting, type SettingsStore } from './settings';
 
 const ONE_PIXEL_PNG_URI =
     'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
@@ -69,7 +69,7 @@ export function createFakeLifecycle(
         },
         isForeground: () => settings.getState().isForeground,
         onForegroundChange: (listener) =>
-            watchSetting(settings, (state) => state.isForeground, listener),
+            subscribeToSetting(settings, (state) => state.isForeground, listener),
         openSettings: async () => appendToLog(log, 'openedUrls', 'app-settings:'),
         openUrl: async (url) => appendToLog(log, 'openedUrls', url),
         keepAwake: () => {

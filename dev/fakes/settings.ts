@@ -67,7 +67,7 @@ export function createSettingsStore(overrides: Partial<FakeSettings> = {}): Sett
 }
 
 /** Calls `listener` whenever the result of `select` changes. */
-export function watchSetting<Value>(
+export function subscribeToSetting<Value>(
     settings: SettingsStore,
     select: (state: FakeSettings) => Value,
     listener: (value: Value) => void,

@@ -1,9 +1,9 @@
-import { addHorse, createStable } from '@dev/seed/builders';
-import { TEST_RECORDING } from '@dev/testing/test-device';
 import fc from 'fast-check';
 
 import { analyzeRecording } from '@/metrics/analyze-recording';
 import { isPendingRecording } from '@/sync/outbox-entry';
+import { addHorse, createStable } from '@dev/seed/builders';
+import { TEST_RECORDING } from '@dev/testing/test-device';
 
 import { setUpApiServer } from '../support/api-server';
 import { createFaultyDevice } from './faulty-device';
@@ -44,9 +44,10 @@ const COMMANDS = {
             measuredAt: new Date(Date.UTC(2027, 0, 10, 0, value)).toISOString(),
             rmssdMs: value,
         }),
-    createHorse: ({ actions, value }) => actions.createHorse({ name: pick(HORSE_NAMES, value) }),
+    createHorse: ({ actions, value }) =>
+        actions.createHorse({ name: getCyclicItem(HORSE_NAMES, value) }),
     renameHorse: ({ actions, horse, value }) =>
-        actions.updateHorse(horse.id, { name: pick(HORSE_NAMES, value) }),
+        actions.updateHorse(horse.id, { name: getCyclicItem(HORSE_NAMES, value) }),
     deleteHorse({ actions, horse, history }) {
         if (horse.id === history.permanentHorseId) return;
         actions.deleteHorse(horse.id);
@@ -79,7 +80,7 @@ const step = fc.record({
     killAfterWriteCount: fc.option(fc.nat(12), { freq: 2 }),
 });
 
-function pick(items, index) {
+function getCyclicItem(items, index) {
     return items[index % items.length];
 }
 
@@ -129,8 +130,8 @@ async function runSteps(steps) {
     for (const { deviceIndex, command, horseIndex, sessionIndex, ...values } of steps) {
         const device = devices[deviceIndex];
         const { repository, actions } = device.stable;
-        const horse = pick(repository.list('horses'), horseIndex);
-        const session = pick(listSessions(repository), sessionIndex);
+        const horse = getCyclicItem(repository.list('horses'), horseIndex);
+        const session = getCyclicItem(listSessions(repository), sessionIndex);
         // A kill during a reset can leave a device without horses until its next sync.
         if (horse || command === 'sync') {
             await COMMANDS[command]({ device, actions, horse, session, history, ...values });
@@ -141,7 +142,7 @@ async function runSteps(steps) {
 }
 
 /** Returns a new device, once the server has finished its weather lookups. */
-async function signInSettledDevice(credentials) {
+async function signInAfterWeatherLookups(credentials) {
     const device = await signInDevice(credentials);
     const isPending = ({ weatherStatus }) => weatherStatus === 'pending';
     while (listSessions(device.stable.repository).some(isPending)) await device.sync();
@@ -154,7 +155,7 @@ test('three devices converge, with no session lost or duplicated', async () => {
     await fc.assert(
         fc.asyncProperty(fc.noBias(steps), async (generatedSteps) => {
             const { stable, devices, history } = await runSteps(generatedSteps);
-            const newDevice = await signInSettledDevice(stable.trainer);
+            const newDevice = await signInAfterWeatherLookups(stable.trainer);
             await Promise.all(devices.map((device) => device.sync()));
 
             const { horseIdsBySession, deletedIds } = history;

@@ -17,7 +17,7 @@ function createReportMessage({ id, snapshot }: Report): PushMessage {
 }
 
 /** Returns a message for each unread report since the previous call. A first sync gives none. */
-export function takeReportMessages({ repository, choices }: StableContext): PushMessage[] {
+export function collectNewReportMessages({ repository, choices }: StableContext): PushMessage[] {
     const reports = repository.list('reports').filter(({ isUnread }) => isUnread);
     const unreadIds = reports.map(({ id }) => id);
     const knownIds = choices.getState()[UNREAD_IDS_KEY] as string[] | undefined;

@@ -13,7 +13,7 @@ import type { StableManager } from '@/sync/stable-manager';
 
 import { selectNewAlerts, updateAlertLog, type AlertLog } from './alert-log';
 import { findHorseAlerts } from './horse-alerts';
-import { takeReportMessages } from './report-alerts';
+import { collectNewReportMessages } from './report-alerts';
 
 const ALERT_LOG_KEY = 'alertLog';
 const REMINDER_ID = 'morning-reading';
@@ -41,7 +41,7 @@ async function sendMessages(
 
 function startReportAlerts({ services, stables }: AlertDependencies): void {
     observeSyncedStables(stables, (context) => {
-        sendMessages(services, takeReportMessages(context)).catch(ignoreFailure);
+        sendMessages(services, collectNewReportMessages(context)).catch(ignoreFailure);
     });
 }
 

@@ -17,13 +17,22 @@ test('a bearing is clockwise from north', () => {
 
 test('applyOffset inverts getOffset', () => {
     const metres = fc.integer({ min: -3000, max: 3000 });
-    const degrees = (max) => fc.double({ min: -max, max, noNaN: true });
+    const createAngleArbitrary = (max) => fc.double({ min: -max, max, noNaN: true });
     fc.assert(
-        fc.property(degrees(70), degrees(180), metres, metres, (lat, lon, eastM, northM) => {
-            const offset = getOffset({ lat, lon }, applyOffset({ lat, lon }, { eastM, northM }));
-            expect(offset.eastM).toBeCloseTo(eastM, 2);
-            expect(offset.northM).toBeCloseTo(northM, 2);
-        }),
+        fc.property(
+            createAngleArbitrary(70),
+            createAngleArbitrary(180),
+            metres,
+            metres,
+            (lat, lon, eastM, northM) => {
+                const offset = getOffset(
+                    { lat, lon },
+                    applyOffset({ lat, lon }, { eastM, northM }),
+                );
+                expect(offset.eastM).toBeCloseTo(eastM, 2);
+                expect(offset.northM).toBeCloseTo(northM, 2);
+            },
+        ),
         { seed: 1 },
     );
 });

@@ -157,7 +157,7 @@ describe('while timers are stopped', () => {
 });
 
 describe('a dropout', () => {
-    async function loseGirth() {
+    async function switchOffGirth() {
         const fixture = createRecorderFixture();
         await fixture.startSession();
         await fixture.clock.advanceAsync(20_000);
@@ -167,14 +167,14 @@ describe('a dropout', () => {
     }
 
     test('is reported within 4 s, without the last heart rate', async () => {
-        const { recorder } = await loseGirth();
+        const { recorder } = await switchOffGirth();
 
         expect(recorder.store.getState().lostSensors).toHaveLength(1);
         expect(recorder.liveStore.getState().heartRateBpm).toBeNull();
     });
 
     test('clears on the first packet', async () => {
-        const { recorder, clock, settings } = await loseGirth();
+        const { recorder, clock, settings } = await switchOffGirth();
         await clock.advanceAsync(36_000);
 
         settings.setState({ offSensors: [] });

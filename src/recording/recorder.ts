@@ -14,7 +14,7 @@ import {
 import { NO_GIRTH_READING } from './girth-monitor';
 import { createJournalStore } from './journal/journal-store';
 import { restoreJournals } from './restore-journals';
-import { holdScreenWithoutLocation } from './screen-wake-lock';
+import { startScreenWakeLock } from './screen-wake-lock';
 import { createSessionHandover } from './session-handover';
 import { createSessionInputs } from './session-inputs';
 import { getSessionProgress, isRecoveryOver, NO_PROGRESS } from './session-progress';
@@ -233,7 +233,7 @@ export function createRecorder(options: RecorderOptions): Recorder {
         }
     }
 
-    holdScreenWithoutLocation(services, store);
+    startScreenWakeLock(services, store);
 
     return {
         store,

@@ -9,7 +9,7 @@ import type { RecorderState } from './types';
  * On Android, only the location service keeps the process running behind a locked screen. Without
  * it, the screen is held on for the length of a session.
  */
-export function holdScreenWithoutLocation(
+export function startScreenWakeLock(
     { lifecycle }: Pick<Services, 'lifecycle'>,
     store: StoreApi<RecorderState>,
 ): void {

@@ -27,7 +27,7 @@ export interface SensorDiscovery {
     clear(): void;
 }
 
-interface Sighting {
+interface ScanEntry {
     sensor: NearbySensor;
     advertisedTimeMs: number;
     nextInspectionTimeMs: number;
@@ -39,24 +39,23 @@ export function createSensorDiscovery(
     directory: DeviceDirectory,
 ): SensorDiscovery {
     const store = createStore<DiscoveryState>(() => ({ nearbySensors: [] }));
-    const sightings = new Map<string, Sighting>();
+    const scanEntries = new Map<string, ScanEntry>();
     let isInspecting = false;
 
-    function publishSightings(): void {
-        store.setState({ nearbySensors: [...sightings.values()].map(({ sensor }) => sensor) });
+    function publishScanEntries(): void {
+        store.setState({ nearbySensors: [...scanEntries.values()].map(({ sensor }) => sensor) });
     }
 
-    async function inspectSighting(sighting: Sighting): Promise<void> {
+    async function inspectScanEntry(entry: ScanEntry): Promise<void> {
         isInspecting = true;
         try {
-            const inspection = await inspectSensor(bluetooth, sighting.sensor);
-            directory.saveDeviceId(inspection.serialNumber, sighting.sensor.deviceId);
-            sighting.sensor = { ...sighting.sensor, ...inspection };
-            sighting.nextInspectionTimeMs = Infinity;
-            publishSightings();
+            const inspection = await inspectSensor(bluetooth, entry.sensor);
+            directory.saveDeviceId(inspection.serialNumber, entry.sensor.deviceId);
+            entry.sensor = { ...entry.sensor, ...inspection };
+            entry.nextInspectionTimeMs = Infinity;
+            publishScanEntries();
         } catch {
-            sighting.nextInspectionTimeMs =
-                clock.getMonotonicTimeMs() + INSPECTION_RETRY_INTERVAL_MS;
+            entry.nextInspectionTimeMs = clock.getMonotonicTimeMs() + INSPECTION_RETRY_INTERVAL_MS;
         } finally {
             isInspecting = false;
         }
@@ -66,41 +65,41 @@ export function createSensorDiscovery(
         store,
         addAdvertisement(sensor) {
             const advertisedTimeMs = clock.getMonotonicTimeMs();
-            const sighting = sightings.get(sensor.deviceId);
+            const entry = scanEntries.get(sensor.deviceId);
             // The name can arrive in a later advertisement, and change the classification.
-            if (sighting && (sensor.name === null || sensor.name === sighting.sensor.name)) {
-                sighting.advertisedTimeMs = advertisedTimeMs;
+            if (entry && (sensor.name === null || sensor.name === entry.sensor.name)) {
+                entry.advertisedTimeMs = advertisedTimeMs;
                 return;
             }
             if (sensor.serialNumber) {
                 directory.saveDeviceId(sensor.serialNumber, sensor.deviceId);
             }
-            sightings.set(sensor.deviceId, {
+            scanEntries.set(sensor.deviceId, {
                 sensor: { ...sensor, batteryPercent: null },
                 advertisedTimeMs,
                 nextInspectionTimeMs: advertisedTimeMs,
             });
-            publishSightings();
+            publishScanEntries();
         },
         poll(shouldInspect) {
             const nowMs = clock.getMonotonicTimeMs();
-            sightings.forEach((sighting, deviceId) => {
-                if (nowMs - sighting.advertisedTimeMs > NEARBY_TIMEOUT_MS) {
-                    sightings.delete(deviceId);
-                    publishSightings();
+            scanEntries.forEach((entry, deviceId) => {
+                if (nowMs - entry.advertisedTimeMs > NEARBY_TIMEOUT_MS) {
+                    scanEntries.delete(deviceId);
+                    publishScanEntries();
                 } else if (
                     !isInspecting &&
-                    nowMs >= sighting.nextInspectionTimeMs &&
-                    shouldInspect(sighting.sensor)
+                    nowMs >= entry.nextInspectionTimeMs &&
+                    shouldInspect(entry.sensor)
                 ) {
-                    void inspectSighting(sighting);
+                    void inspectScanEntry(entry);
                 }
             });
         },
         clear() {
-            if (sightings.size > 0) {
-                sightings.clear();
-                publishSightings();
+            if (scanEntries.size > 0) {
+                scanEntries.clear();
+                publishScanEntries();
             }
         },
     };

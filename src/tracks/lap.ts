@@ -21,7 +21,7 @@ export interface TimedCoordinate extends Coordinate {
     timeMs: number;
 }
 
-function thinTrace(trace: TimedCoordinate[]): TimedCoordinate[] {
+function downsampleByDistance(trace: TimedCoordinate[]): TimedCoordinate[] {
     const spacingM = Math.max(
         MIN_POINT_SPACING_M,
         measurePath(trace).lengthM / MAX_SEARCH_POINT_COUNT,
@@ -47,7 +47,7 @@ function getRoundness(lap: Coordinate[], lengthM: number): number {
 }
 
 function findFastestLap(trace: TimedCoordinate[]): Coordinate[] | null {
-    const points = thinTrace(trace);
+    const points = downsampleByDistance(trace);
     const { distancesM } = measurePath(points);
     const laps = points.flatMap((start, startIndex) => {
         const endIndex = points.findIndex(
@@ -75,7 +75,7 @@ export function createOutlinePoints(
 ): Coordinate[] | null {
     const points =
         findFastestLap(trace) ??
-        thinTrace(
+        downsampleByDistance(
             trace.filter(
                 ({ timeMs }) =>
                     !effort || (timeMs >= effort.startTimeMs && timeMs <= effort.endTimeMs),

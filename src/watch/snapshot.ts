@@ -48,7 +48,7 @@ function describeRecorder(recorder: Recorder, format: UnitFormat): Omit<WatchSna
 }
 
 /** Missing values are omitted, because a property list cannot hold null. */
-export function buildSnapshot(
+export function buildWatchSnapshot(
     recorder: Recorder,
     format: UnitFormat,
     sentAtMs: number,

@@ -1,10 +1,9 @@
-import { createFakeServices } from '@dev/fakes';
-import { FAKE_KITS } from '@dev/fakes/kits';
-import { SCENARIOS } from '@dev/simulator/scenarios';
-
 import { MIN_SESSION_DURATION_MS } from '@/recording/constants';
 import { createRecorder } from '@/recording/recorder';
 import { createSensorManager } from '@/sensors/sensor-manager';
+import { createFakeServices } from '@dev/fakes';
+import { FAKE_KITS } from '@dev/fakes/kits';
+import { SCENARIOS } from '@dev/simulator/scenarios';
 
 import { MAX_COMMAND_AGE_MS } from './commands';
 import { startWatchBridge } from './watch-bridge';
@@ -51,7 +50,7 @@ function createHarness(units = 'metric') {
         recorder.prepare(SETUP);
         await services.clock.advanceAsync(3000);
     };
-    const gallop = async (durationMs) => {
+    const runGallop = async (durationMs) => {
         await prepareSession();
         await sendCommand('start');
         services.horses[0].startScenario(SCENARIOS.gallop1000);
@@ -78,7 +77,7 @@ describe('snapshots', () => {
     it("mirrors the recorder's heart rate, distance and pace", async () => {
         const { recorder, getSnapshot, gallop } = createHarness();
 
-        await gallop(40_000);
+        await runGallop(40_000);
 
         const { heartRateBpm, metrics } = recorder.liveStore.getState();
         const { heartRate, distance, pace } = getSnapshot();
@@ -90,14 +89,14 @@ describe('snapshots', () => {
     it('uses furlongs in imperial units', async () => {
         const { getSnapshot, gallop } = createHarness('imperial');
 
-        await gallop(10_000);
+        await runGallop(10_000);
 
         expect(getSnapshot()).toMatchObject({ distanceUnit: 'f', paceUnit: 's/f' });
     });
 
     it('shows a dash and a warning while the girth sensor is lost', async () => {
         const { services, getSnapshot, gallop } = createHarness();
-        await gallop(10_000);
+        await runGallop(10_000);
 
         services.settings.setState({ offSensors: ['girth'] });
         await services.clock.advanceAsync(5000);
@@ -191,7 +190,7 @@ describe('start', () => {
 describe('stop', () => {
     it('begins the recovery countdown', async () => {
         const { sendCommand, gallop } = createHarness();
-        await gallop(MIN_SESSION_DURATION_MS + 1000);
+        await runGallop(MIN_SESSION_DURATION_MS + 1000);
 
         const reply = await sendCommand('stop');
 
@@ -200,7 +199,7 @@ describe('stop', () => {
 
     it('does not discard a session that is too short to save', async () => {
         const { getPhase, sendCommand, gallop } = createHarness();
-        await gallop(10_000);
+        await runGallop(10_000);
 
         const reply = await sendCommand('stop');
 
@@ -212,7 +211,7 @@ describe('stop', () => {
 
     it('ignores a command for another session', async () => {
         const { getPhase, sendCommand, gallop } = createHarness();
-        await gallop(MIN_SESSION_DURATION_MS + 1000);
+        await runGallop(MIN_SESSION_DURATION_MS + 1000);
 
         await sendCommand('stop', { sessionId: 'earlier' });
 

@@ -9,7 +9,7 @@ import type { Services } from '@/services';
 
 import { createCommandHandler } from './commands';
 import { commandSchema, type WatchSnapshot } from './messages';
-import { buildSnapshot } from './snapshot';
+import { buildWatchSnapshot } from './snapshot';
 
 /** A change of one of these also replaces the context, which reaches a watch app that is closed. */
 const CONTEXT_KEYS = ['phase', 'horseId', 'horseName', 'sessionId', 'warning'] as const;
@@ -32,7 +32,11 @@ export function startWatchBridge({
     let lastContext: Partial<WatchSnapshot> | null = null;
 
     function getSnapshot(): WatchSnapshot {
-        return buildSnapshot(recorder, createUnitFormat(getUnitSystem()), clock.getWallTimeMs());
+        return buildWatchSnapshot(
+            recorder,
+            createUnitFormat(getUnitSystem()),
+            clock.getWallTimeMs(),
+        );
     }
 
     function sendStateChange(): void {

@@ -18,7 +18,7 @@ import type { SeedStable } from './stables';
 const MINUTE_MS = 60_000;
 const DEFAULT_MINUTE_OF_DAY = { session: 6 * 60, hrvReading: 4 * 60 + 45 };
 
-interface Occasion {
+interface HorseTiming {
     horseId: string;
     /** Defaults to 0, which is today. */
     daysAgo?: number;
@@ -26,7 +26,7 @@ interface Occasion {
     minuteOfDay?: number;
 }
 
-type SessionInput = Occasion &
+type SessionInput = HorseTiming &
     Partial<
         Pick<
             Schemas['SessionCreate'],
@@ -126,7 +126,7 @@ export async function addDailyLoads(
 
 export function addHrvReading(
     stable: SeedStable,
-    input: Occasion & Pick<Schemas['HrvReadingCreate'], 'rmssdMs' | 'meanHr'>,
+    input: HorseTiming & Pick<Schemas['HrvReadingCreate'], 'rmssdMs' | 'meanHr'>,
 ): Promise<HrvReading> {
     const { daysAgo = 0, minuteOfDay = DEFAULT_MINUTE_OF_DAY.hrvReading, ...fields } = input;
     const { localDate, startedAt } = getTimes(stable, daysAgo, minuteOfDay, 0);

@@ -39,7 +39,7 @@ function createLimb({ gait = TROT, shape = 'constant sweep', impactG = 4 } = {})
     };
 }
 
-function detect(sampleLimb, options = {}) {
+function detectSyntheticStrides(sampleLimb, options = {}) {
     const { rateHz = 208, axis = [0, 1, 0], up = [0, 0, 1], isLost = () => false } = options;
     const random = createRandom(1);
     const samplePeriodMs = 1000 / rateHz;
@@ -88,7 +88,7 @@ describe.each([
     ]);
 
     test.each(cases)('times the contacts of %s with a %i g impact', (shape, impactG) => {
-        const strides = detect(createLimb({ gait, shape, impactG }), { rateHz });
+        const strides = detectSyntheticStrides(createLimb({ gait, shape, impactG }), { rateHz });
 
         expect(strides.length).toBeGreaterThan(0.8 * (20_000 / gait.periodMs));
         expect(Math.abs(getMedian(strides, 'contactMs') / gait.contactMs - 1)).toBeLessThan(0.08);
@@ -113,16 +113,16 @@ test.each([
         [0, 1, 0],
     ],
 ])('measures the same contact and load when mounted with axis %j', (axis, up) => {
-    const expected = detect(createLimb());
+    const expected = detectSyntheticStrides(createLimb());
 
-    const strides = detect(createLimb(), { axis, up });
+    const strides = detectSyntheticStrides(createLimb(), { axis, up });
 
     expect(getMedian(strides, 'contactMs')).toBeCloseTo(getMedian(expected, 'contactMs'), -0.5);
     expect(getMedian(strides, 'peakLoadG')).toBeCloseTo(getMedian(expected, 'peakLoadG'), 1);
 });
 
 test('reports the hoof-on time on the clock of the blocks', () => {
-    const errorsMs = detect(createLimb()).map(
+    const errorsMs = detectSyntheticStrides(createLimb()).map(
         ({ timeMs }) => timeMs - TROT.periodMs * Math.round(timeMs / TROT.periodMs),
     );
 
@@ -130,14 +130,14 @@ test('reports the hoof-on time on the clock of the blocks', () => {
 });
 
 test('takes the peak load from mid-stance, not from a clipped impact', () => {
-    const strides = detect(createLimb({ impactG: 30 }));
+    const strides = detectSyntheticStrides(createLimb({ impactG: 30 }));
 
     expect(getMedian(strides, 'peakLoadG')).toBeCloseTo(TROT.loadG, 0.8);
     expect(strides.some((stride) => stride.isSaturated)).toBe(false);
 });
 
 test('marks a stride whose mid-stance load clips as saturated', () => {
-    const strides = detect(createLimb({ gait: { ...GALLOP, loadG: 10 } }));
+    const strides = detectSyntheticStrides(createLimb({ gait: { ...GALLOP, loadG: 10 } }));
 
     expect(new Set(strides.map((stride) => stride.isSaturated))).toEqual(new Set([true]));
 });
@@ -145,7 +145,7 @@ test('marks a stride whose mid-stance load clips as saturated', () => {
 test('marks a stride as saturated when the sensor clips just below its nominal range', () => {
     const sampleLimb = createLimb({ gait: { ...GALLOP, loadG: 10 } });
 
-    const strides = detect((timeMs) => {
+    const strides = detectSyntheticStrides((timeMs) => {
         const { rate, accelerationG } = sampleLimb(timeMs);
         return { rate, accelerationG: Math.min(accelerationG, 7.8) };
     });
@@ -154,7 +154,7 @@ test('marks a stride as saturated when the sensor clips just below its nominal r
 });
 
 test('describes the load as 16 percentages of the peak', () => {
-    const [{ loadCurve }] = detect(createLimb({ impactG: 0 }));
+    const [{ loadCurve }] = detectSyntheticStrides(createLimb({ impactG: 0 }));
 
     expect(loadCurve).toHaveLength(16);
     expect(Math.max(...loadCurve.slice(7, 9))).toBe(100);
@@ -164,14 +164,14 @@ test('describes the load as 16 percentages of the peak', () => {
 test('detects no stride while the horse stands and sways', () => {
     const sampleLimb = (timeMs) => ({ rate: 20 * sin(timeMs / 150), accelerationG: 1 });
 
-    expect(detect(sampleLimb)).toEqual([]);
+    expect(detectSyntheticStrides(sampleLimb)).toEqual([]);
 });
 
 test('does not report a halt as a long contact', () => {
     const sampleTrot = createLimb();
     const isHalted = (timeMs) => timeMs > 10 * TROT.periodMs && timeMs < 15 * TROT.periodMs;
 
-    const strides = detect((timeMs) =>
+    const strides = detectSyntheticStrides((timeMs) =>
         isHalted(timeMs) ? { rate: 0, accelerationG: 1 } : sampleTrot(timeMs),
     );
 
@@ -184,9 +184,11 @@ test('omits only the stride whose stance lost a packet', () => {
     const getStrideNumbers = (strides) =>
         strides.map((stride) => Math.round(stride.timeMs / TROT.periodMs));
 
-    const strideNumbers = getStrideNumbers(detect(createLimb(), { isLost }));
+    const strideNumbers = getStrideNumbers(detectSyntheticStrides(createLimb(), { isLost }));
 
     expect(strideNumbers).toEqual(
-        getStrideNumbers(detect(createLimb())).filter((strideNumber) => strideNumber !== 10),
+        getStrideNumbers(detectSyntheticStrides(createLimb())).filter(
+            (strideNumber) => strideNumber !== 10,
+        ),
     );
 });

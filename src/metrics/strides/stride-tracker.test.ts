@@ -2,14 +2,14 @@ import { createStrides } from '@dev/validate/strides-fixtures';
 
 import { createStrideTracker } from './stride-tracker';
 
-function track(strides) {
+function trackStrides(strides) {
     const tracker = createStrideTracker();
     strides.forEach(tracker.addStride);
     return tracker;
 }
 
 test('reports rate, length, gait, lead and balance with four sensors', () => {
-    expect(track(createStrides('gallop', 30)).getLiveMetrics(12_000, 17)).toEqual({
+    expect(trackStrides(createStrides('gallop', 30)).getLiveMetrics(12_000, 17)).toEqual({
         strideRateHz: 2.5,
         strideLenM: 6.8,
         gait: 'gallop',
@@ -19,13 +19,13 @@ test('reports rate, length, gait, lead and balance with four sensors', () => {
 });
 
 test('reports the rate but no balance with one sensor', () => {
-    const tracker = track(createStrides('gallop', 30, { limbs: ['LH'] }));
+    const tracker = trackStrides(createStrides('gallop', 30, { limbs: ['LH'] }));
 
     expect(tracker.getLiveMetrics(12_000, 17)).toMatchObject({ strideRateHz: 2.5, balance: null });
 });
 
 test('takes the balance from the last 10 strides', () => {
-    const tracker = track([
+    const tracker = trackStrides([
         ...createStrides('trot', 20),
         ...createStrides('trot', 10, {
             startTimeMs: 15_000,
@@ -45,11 +45,11 @@ test('changes to the hind limbs when a fore sensor drops out', () => {
         ({ limb, timeMs }) => limb !== 'RF' || timeMs < 15_000,
     );
 
-    expect(track(strides).getLiveMetrics(22_500, 4).balance.pair).toBe('hind');
+    expect(trackStrides(strides).getLiveMetrics(22_500, 4).balance.pair).toBe('hind');
 });
 
 test('reports nothing once the horse stands', () => {
-    const metrics = track(createStrides('trot', 20)).getLiveMetrics(20_000, 0);
+    const metrics = trackStrides(createStrides('trot', 20)).getLiveMetrics(20_000, 0);
 
     expect(Object.values(metrics)).toEqual([null, null, null, null, null]);
 });

@@ -9,12 +9,12 @@ const EFFORT = { startTimeMs: 100_000, endTimeMs: 160_000 };
 const LIGHT_LEFT_FORE = { LF: { peakLoadG: 3.6 }, RF: { peakLoadG: 4.4 } };
 const SHORT_RIGHT_FORE = { LF: { contactMs: 88 }, RF: { contactMs: 72 } };
 
-function assess(strides, { speedMs = 4, fastestEffort = null } = {}) {
+function assessStrides(strides, { speedMs = 4, fastestEffort = null } = {}) {
     return assessSymmetry({ strides, getSpeedMs: () => speedMs, fastestEffort });
 }
 
 test('the index is the largest comparison, not the average', () => {
-    const assessment = assess(createStrides('trot', 30, { overrides: LIGHT_LEFT_FORE }));
+    const assessment = assessStrides(createStrides('trot', 30, { overrides: LIGHT_LEFT_FORE }));
 
     expect(assessment).toMatchObject({
         basis: 'trot',
@@ -28,15 +28,15 @@ test('the index is the largest comparison, not the average', () => {
 test('names a hind limb with the shorter contact', () => {
     const overrides = { LH: { contactMs: 385 }, RH: { contactMs: 315 } };
 
-    expect(assess(createStrides('trot', 30, { overrides }))).toMatchObject({
+    expect(assessStrides(createStrides('trot', 30, { overrides }))).toMatchObject({
         indexPercent: 20,
         affectedLimb: 'RH',
     });
 });
 
 test('needs 20 trot strides', () => {
-    expect(assess(createStrides('trot', 19))).toBeNull();
-    expect(assess(createStrides('trot', 20)).strideCount).toBe(20);
+    expect(assessStrides(createStrides('trot', 19))).toBeNull();
+    expect(assessStrides(createStrides('trot', 20)).strideCount).toBe(20);
 });
 
 test.each([
@@ -45,13 +45,13 @@ test.each([
     ['gallop', 11],
     ['gallop', null],
 ])('does not assess a %s at %s m/s', (gait, speedMs) => {
-    expect(assess(createStrides(gait, 100), { speedMs })).toBeNull();
+    expect(assessStrides(createStrides(gait, 100), { speedMs })).toBeNull();
 });
 
 test('without a trot, compares only the forelimbs above 11 m/s', () => {
     const overrides = { ...SHORT_RIGHT_FORE, LH: { contactMs: 50 } };
 
-    const assessment = assess(createStrides('gallop', 60, { overrides }), { speedMs: 15 });
+    const assessment = assessStrides(createStrides('gallop', 60, { overrides }), { speedMs: 15 });
 
     expect(assessment).toMatchObject({ basis: 'gallop', indexPercent: 20, affectedLimb: 'RF' });
     expect(assessment.fingerprints.map(({ limb }) => limb)).toEqual(['LF', 'RF']);
@@ -63,7 +63,7 @@ test('prefers a trot to the gallop', () => {
         ...createStrides('gallop', 150, { startTimeMs: 100_000, overrides: SHORT_RIGHT_FORE }),
     ];
 
-    expect(assess(strides, { speedMs: 15, fastestEffort: EFFORT })).toMatchObject({
+    expect(assessStrides(strides, { speedMs: 15, fastestEffort: EFFORT })).toMatchObject({
         basis: 'trotBeforeEffort',
         indexPercent: 0,
     });
@@ -75,7 +75,7 @@ test('a long sound warm-up does not hide a horse that pulls up lame', () => {
         ...createStrides('trot', 25, { startTimeMs: 170_000, overrides: LIGHT_LEFT_FORE }),
     ];
 
-    expect(assess(strides, { fastestEffort: EFFORT })).toMatchObject({
+    expect(assessStrides(strides, { fastestEffort: EFFORT })).toMatchObject({
         basis: 'trotAfterEffort',
         strideCount: 25,
         indexPercent: 20,
@@ -88,7 +88,7 @@ test('combines the trots around the effort when each is too short', () => {
         ...createStrides('trot', 12, { startTimeMs: 170_000 }),
     ];
 
-    expect(assess(strides, { fastestEffort: EFFORT })).toMatchObject({
+    expect(assessStrides(strides, { fastestEffort: EFFORT })).toMatchObject({
         basis: 'trot',
         strideCount: 24,
     });
@@ -104,7 +104,7 @@ test('a dropout on one side does not compare a slow trot with a fast one', () =>
         }),
     ];
 
-    expect(assess(strides).indexPercent).toBe(0);
+    expect(assessStrides(strides).indexPercent).toBe(0);
 });
 
 test.each([
@@ -117,7 +117,7 @@ test.each([
         .slice(0, saturatedCount)
         .forEach((stride) => (stride.isSaturated = true));
 
-    expect(getSymmetryCoverage(assess(strides), LIMBS)).toEqual({
+    expect(getSymmetryCoverage(assessStrides(strides), LIMBS)).toEqual({
         fore: expected,
         hind: 'assessed',
     });
@@ -126,14 +126,16 @@ test.each([
 test('assesses the one complete pair of three sensors', () => {
     const limbs = ['LF', 'LH', 'RH'];
 
-    expect(getSymmetryCoverage(assess(createStrides('trot', 30, { limbs })), limbs)).toEqual({
-        fore: 'missingSensor',
-        hind: 'assessed',
-    });
+    expect(getSymmetryCoverage(assessStrides(createStrides('trot', 30, { limbs })), limbs)).toEqual(
+        {
+            fore: 'missingSensor',
+            hind: 'assessed',
+        },
+    );
 });
 
 test('asks for a trot when four sensors recorded only a canter', () => {
-    expect(getSymmetryCoverage(assess(createStrides('canter', 60)), LIMBS)).toEqual({
+    expect(getSymmetryCoverage(assessStrides(createStrides('canter', 60)), LIMBS)).toEqual({
         fore: 'needsTrot',
         hind: 'needsTrot',
     });
@@ -144,7 +146,8 @@ test('swapping the sides keeps the index', () => {
         contactMs: fc.integer({ min: 250, max: 450 }),
         peakLoadG: fc.integer({ min: 1, max: 7 }),
     });
-    const getIndex = (overrides) => assess(createStrides('trot', 20, { overrides })).indexPercent;
+    const getIndex = (overrides) =>
+        assessStrides(createStrides('trot', 20, { overrides })).indexPercent;
 
     fc.assert(
         fc.property(measures, measures, (first, second) => {

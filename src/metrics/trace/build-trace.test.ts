@@ -4,7 +4,6 @@ import { createRandom } from '@dev/simulator/random';
 import { analyzeParts, createFixes, ORIGIN } from '@dev/testing/synthetic-recording';
 
 import { applyOffset, getDestination } from '../geo';
-
 import { buildTrace } from './build-trace';
 
 const BASE_FIXES = createFixes([16, 63]);
@@ -15,7 +14,7 @@ const mapRange = (from, to, change) =>
     BASE_FIXES.map((fix, index) => (index >= from && index <= to ? change(fix) : fix));
 const setSpeed = (from, to, speedMs) => mapRange(from, to, (fix) => ({ ...fix, speedMs }));
 const removeSpeeds = (fixes) => fixes.map((fix) => ({ ...fix, speedMs: null }));
-const freeze = (from, to) =>
+const freezePosition = (from, to) =>
     mapRange(from, to, ({ timeMs }) => ({ ...BASE_FIXES[from - 1], timeMs, speedMs: 0 }));
 const getMetrics = (locations) => analyzeParts({ locations }).metrics;
 
@@ -47,7 +46,7 @@ describe('a straight 1,008 m at 16 m/s is unchanged by', () => {
         ['three outliers in a row', mapRange(30, 32, (fix) => moveNorth(fix, 500))],
         ['inaccurate fixes', mapRange(30, 32, (fix) => ({ ...moveNorth(fix, 15), accuracyM: 65 }))],
         ['a frozen position', mapRange(30, 32, ({ timeMs }) => ({ ...BASE_FIXES[29], timeMs }))],
-        ['a position that freezes for 2 s with speed 0', freeze(30, 31)],
+        ['a position that freezes for 2 s with speed 0', freezePosition(30, 31)],
         ['duplicate fixes', BASE_FIXES.flatMap((fix) => [fix, fix])],
         ['fixes in reverse order', [...BASE_FIXES].reverse()],
         ['speed null', setSpeed(0, 63, null)],
@@ -90,7 +89,7 @@ test('an outlier that ends a gap adds no distance', () => {
 });
 
 test('a position that freezes for 9 s with speed 0 loses no distance', () => {
-    expect(getMetrics(freeze(20, 28)).distanceM).toBeCloseTo(1008, 0);
+    expect(getMetrics(freezePosition(20, 28)).distanceM).toBeCloseTo(1008, 0);
 });
 
 test('a halt at one exact position is observed standing', () => {

@@ -20,7 +20,7 @@ import {
     joinFacts,
 } from '@/locale';
 import { selectSectionals } from '@/metrics/sectionals';
-import { formatPosition } from '@/screens/shared/sensor-text';
+import { formatSensorPosition } from '@/screens/shared/sensor-text';
 
 const styles = StyleSheet.create({
     name: { flexShrink: 1 },
@@ -52,7 +52,7 @@ function Warnings({ session: { readings, staleAgeMs } }: SessionProps): ReactEle
                     key={limb}
                     tone="warning"
                     icon={BluetoothOff}
-                    label={t('sensorLost', { sensor: formatPosition(limb) })}
+                    label={t('sensorLost', { sensor: formatSensorPosition(limb) })}
                 />
             ))}
         </HStack>

@@ -5,7 +5,7 @@ import { Banner } from '@/components';
 import { formatElapsed, i18n } from '@/locale';
 import type { LostSensor } from '@/sensors/dropout-tracker';
 
-import { formatPosition } from './sensor-text';
+import { formatSensorPosition } from './sensor-text';
 
 /** More lost fetlock sensors than this share one banner. */
 const MAX_FETLOCK_BANNER_COUNT = 2;
@@ -19,7 +19,9 @@ export function describeDropouts(lostSensors: Loss[], elapsedS: number): string[
         return i18n.t('recording:live.lost', { sensor, time });
     }
     function describeEach(losses: Loss[]): string[] {
-        return losses.map((loss) => describeLoss(formatPosition(loss.limb), loss.sinceTimeMs));
+        return losses.map((loss) =>
+            describeLoss(formatSensorPosition(loss.limb), loss.sinceTimeMs),
+        );
     }
 
     const girthLines = describeEach(lostSensors.filter((loss) => loss.limb === null));

@@ -3,7 +3,7 @@ import { i18n, joinFacts } from '@/locale';
 import type { Limb } from '@/metrics/types';
 
 /** `Girth` or `Fetlock LF`. */
-export function formatPosition(limb: Limb | null): string {
+export function formatSensorPosition(limb: Limb | null): string {
     return limb ? i18n.t('sensors:fetlock', { limb }) : i18n.t('sensors:girth');
 }
 

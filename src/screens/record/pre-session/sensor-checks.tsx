@@ -15,7 +15,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useLiveState, useRecorderState } from '@/hooks/use-recorder';
 import { useBluetoothAvailability, useSensorStatus } from '@/hooks/use-sensor-status';
 import { measureHeartRate } from '@/locale';
-import { formatBattery, formatPosition } from '@/screens/shared/sensor-text';
+import { formatBattery, formatSensorPosition } from '@/screens/shared/sensor-text';
 
 /** A larger accuracy radius raises a warning. */
 const GOOD_ACCURACY_M = 10;
@@ -92,7 +92,7 @@ function FetlockTile({ sensor }: { sensor: Sensor }): ReactElement {
             variant="tile"
             gap={1}
             style={styles.tile}
-            aria-label={`${formatPosition(sensor.limb)}: ${linkText}`}
+            aria-label={`${formatSensorPosition(sensor.limb)}: ${linkText}`}
         >
             <VStack isFlexible>
                 <Text variant="bodyStrong">{sensor.limb}</Text>
