@@ -85,7 +85,7 @@ export function createAccount({ network, secureStorage, storage }: AccountServic
         }
     }
 
-    async function forgetUser(): Promise<void> {
+    async function clearUser(): Promise<void> {
         const { user } = store.getState();
         cachedToken = null;
         store.setState(SIGNED_OUT_STATE);
@@ -109,7 +109,7 @@ export function createAccount({ network, secureStorage, storage }: AccountServic
         signIn: (body) => unwrapResponse(api.POST('/auth/login', { body })).then(authenticate),
         async signOut() {
             const token = await getToken();
-            await forgetUser();
+            await clearUser();
             if (token !== null) {
                 await tokenRevoker.enqueueToken(token);
             }
@@ -124,7 +124,7 @@ export function createAccount({ network, secureStorage, storage }: AccountServic
         async deleteAccount() {
             const { user } = store.getState();
             await unwrapResponse(api.DELETE('/account'));
-            await forgetUser();
+            await clearUser();
             if (user !== null) {
                 deletionEmitter.emit(user.id);
             }
