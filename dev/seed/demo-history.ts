@@ -1,5 +1,7 @@
 import range from 'lodash/range';
 
+import { roundTo } from '@/metrics/rounding';
+
 import { HOME_COURSE, type Course } from '../simulator/course';
 import { drawHorseProfile, type HorseProfile } from '../simulator/horse-profile';
 import { createRandom, type Random } from '../simulator/random';
@@ -130,7 +132,7 @@ function planOverload({ stable, horse, horseId }: HistoryContext): Upload[] {
 function planHrvReadings({ stable, horse, horseId, profile, random }: HistoryContext): Upload[] {
     return range(horse.hrvDayCount).map((daysAgo) => {
         const ratio = horse.hrvRatios[daysAgo] ?? random.drawNormal(1, 0.05);
-        const rmssdMs = Math.round(10 * profile.restingRmssdMs * ratio) / 10;
+        const rmssdMs = roundTo(profile.restingRmssdMs * ratio, 1);
         const meanHr = Math.round(profile.restingHr / Math.sqrt(ratio));
         return {
             daysAgo,

@@ -4,9 +4,10 @@ import { unwrapResponse } from '@/api/client';
 import { encodeRecording } from '@/api/session-codec';
 import type { HrvReading, Schemas, Session } from '@/api/types';
 import { uploadSession } from '@/api/upload-session';
+import { getLocalDate } from '@/locale';
 import { analyzeRecording, createManualMetrics } from '@/metrics/analyze-recording';
 import { RECOVERY_DURATION_MS } from '@/metrics/constants';
-import { addDays } from '@/metrics/dates';
+import { addDays, MS_PER_MINUTE } from '@/metrics/dates';
 import type { Intensity, Recording } from '@/metrics/types';
 import { decodeHeartRateMeasurement } from '@/sensors/gatt/heart-rate-measurement';
 
@@ -15,7 +16,6 @@ import { FULL_WORK } from '../../simulator/workouts';
 import { detectStrides } from '../../validate/strides-pipeline';
 import type { SeedStable } from './stables';
 
-const MINUTE_MS = 60_000;
 const DEFAULT_MINUTE_OF_DAY = { session: 6 * 60, hrvReading: 4 * 60 + 45 };
 
 interface HorseTiming {
@@ -42,12 +42,11 @@ function getTimes(
     durationMs: number,
 ): SessionTimes {
     const nowMs = clock.getWallTimeMs();
-    const localNow = new Date(nowMs + clock.getUtcOffsetMinutes(nowMs) * MINUTE_MS);
-    const localDate = addDays(localNow.toISOString().slice(0, 10), -daysAgo);
+    const localDate = addDays(getLocalDate(clock), -daysAgo);
     const utcOffsetMinutes = clock.getUtcOffsetMinutes(Date.parse(localDate));
-    const midnightMs = Date.parse(localDate) - utcOffsetMinutes * MINUTE_MS;
+    const midnightMs = Date.parse(localDate) - utcOffsetMinutes * MS_PER_MINUTE;
     const latestStartMs = Math.max(midnightMs, nowMs - durationMs);
-    const startMs = Math.min(midnightMs + minuteOfDay * MINUTE_MS, latestStartMs);
+    const startMs = Math.min(midnightMs + minuteOfDay * MS_PER_MINUTE, latestStartMs);
     return {
         startedAt: new Date(startMs).toISOString(),
         endedAt: new Date(startMs + durationMs).toISOString(),
@@ -107,8 +106,8 @@ export function addManualSession(
         entryMethod: 'manual',
         workType: 'canter',
         gapIntensity: intensity,
-        metrics: createManualMetrics(minutes * MINUTE_MS),
-        ...getSessionFields(stable, input, minutes * MINUTE_MS),
+        metrics: createManualMetrics(minutes * MS_PER_MINUTE),
+        ...getSessionFields(stable, input, minutes * MS_PER_MINUTE),
     });
 }
 

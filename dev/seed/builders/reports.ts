@@ -38,8 +38,7 @@ export async function addReport(
     const { api, params, clock } = stable;
     const records = await fetchRecords(stable);
     const { units } = records.stable;
-    const nowMs = clock.getWallTimeMs();
-    const to = getLocalDate(clock, nowMs);
+    const to = getLocalDate(clock);
     const range = { from: addDays(to, 1 - dayCount), to };
     const sessions = sortBy(
         records.sessions.filter(({ horseId }) => horseId === fields.horseId),
