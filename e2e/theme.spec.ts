@@ -13,12 +13,12 @@ const LIVE_SESSION_ROUTE = '/record/live';
 
 test.use({ colorScheme: 'light' });
 
-/** The colour of the topmost opaque element in the left gutter, at half the screen's height. */
+/** The colour of the topmost opaque element in the left gutter, below any header. */
 async function getBackgroundColor(page) {
     await waitForStableLayout(page);
     return page.evaluate(() => {
         const color = document
-            .elementsFromPoint(2, innerHeight / 2)
+            .elementsFromPoint(2, 0.75 * innerHeight)
             .map((element) => getComputedStyle(element).backgroundColor)
             .find((backgroundColor) => backgroundColor.startsWith('rgb('));
         const channels = color.match(/\d+/g).map((channel) => Number(channel).toString(16));

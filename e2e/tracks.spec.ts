@@ -1,4 +1,4 @@
-import { addRecordedSession, createSmallStable } from '@dev/seed/builders';
+import { addRecordedSession, addTrack, createSmallStable } from '@dev/seed/builders';
 
 import { chooseMenuAction, fetchSession, openSummary } from './support/summary';
 import { expect, test } from './support/test';
@@ -51,6 +51,20 @@ test('using the current position without permission offers the phone settings', 
     await phone.pressButton('Use where I am now');
 
     await expect(page.getByRole('button', { name: 'Open phone settings' })).toBeVisible();
+});
+
+test('the default track is chosen first for a new session', async ({ page, phone, apiUrl }) => {
+    const stable = await createSmallStable(apiUrl);
+    await addTrack(stable, { name: 'Woodchip', surface: 'synthetic' });
+    await phone.signIn(stable.trainer);
+    await phone.openRoute('/settings/tracks');
+    await phone.pressButton(/^Woodchip/);
+    await page.getByRole('switch', { name: 'Default track' }).click();
+    await phone.pressButton('Save');
+
+    await phone.launch(`/record?horseId=${stable.horse.id}`);
+
+    await expect(page.getByRole('button', { name: 'Track: Woodchip' })).toBeVisible();
 });
 
 test('deleting the only track shows the empty state', async ({ page, phone, apiUrl }) => {

@@ -8,6 +8,7 @@ import type { ChartScales } from './chart-frame';
 
 const LABEL_FONT_SIZE = 11;
 const Y_TICK_COUNT = 3;
+const Y_LABEL_GAP = 10;
 /** An x label this close to an end of the axis is aligned to that end. */
 const EDGE_DISTANCE = 24;
 
@@ -21,19 +22,17 @@ export interface AxisOptions {
     /** Defaults to about three round values. */
     yTicks?: number[];
     formatY?: (y: number) => string;
-    /** Shown above the y axis. */
+    /** Follows the label of the top tick. */
     yUnit?: string;
 }
 
 interface ChartAxesProps extends AxisOptions {
     scales: ChartScales;
-    width: number;
     height: number;
 }
 
 export function ChartAxes({
     scales,
-    width,
     height,
     xTicks = [],
     yTicks = scales.y.ticks(Y_TICK_COUNT),
@@ -42,6 +41,7 @@ export function ChartAxes({
 }: ChartAxesProps): ReactElement {
     const { colors } = useUnistyles().theme;
     const [left, right] = scales.x.range();
+    const topTick = Math.max(...yTicks);
     const labelProps = {
         fill: colors.textMuted,
         fontFamily: FONT_FAMILIES.medium,
@@ -55,11 +55,6 @@ export function ChartAxes({
 
     return (
         <G>
-            {yUnit !== undefined && (
-                <Text x={width} y={LABEL_FONT_SIZE} textAnchor="end" {...labelProps}>
-                    {yUnit}
-                </Text>
-            )}
             {yTicks.map((tick) => (
                 <G key={tick}>
                     <Line
@@ -69,8 +64,8 @@ export function ChartAxes({
                         y2={scales.y(tick)}
                         stroke={colors.hairline}
                     />
-                    <Text x={width} y={scales.y(tick) + 4} textAnchor="end" {...labelProps}>
-                        {formatY(tick)}
+                    <Text x={right + Y_LABEL_GAP} y={scales.y(tick) + 4} {...labelProps}>
+                        {yUnit && tick === topTick ? `${formatY(tick)} ${yUnit}` : formatY(tick)}
                     </Text>
                 </G>
             ))}

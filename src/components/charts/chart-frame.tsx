@@ -13,8 +13,8 @@ import { ChartTooltip, type TooltipContent } from './chart-tooltip';
 import { useLayoutWidth } from './use-layout-width';
 
 /** Around the plot: the right margin holds the y axis, the bottom one the x axis. */
-const MARGINS = { top: 8, right: 42, bottom: 24, left: 6 };
-const UNIT_LABEL_HEIGHT = 14;
+const MARGINS = { top: 10, right: 38, bottom: 24, left: 6 };
+const UNIT_LABEL_WIDTH = 22;
 const SCRUB_ACTIVATION_DISTANCE = 6;
 const SCROLL_ACTIVATION_DISTANCE = 14;
 
@@ -57,10 +57,11 @@ export function ChartFrame({
     const haptics = useHaptics();
     const [width, handleLayout] = useLayoutWidth();
     const [scrubbedX, setScrubbedX] = useState<number | null>(null);
-    const plotTop = MARGINS.top + (axisOptions.yUnit ? UNIT_LABEL_HEIGHT : 0);
+    const plotRight = width - MARGINS.right - (axisOptions.yUnit ? UNIT_LABEL_WIDTH : 0);
+    const plotTop = MARGINS.top;
     const plotBottom = height - MARGINS.bottom;
     const scales = {
-        x: scaleLinear(xDomain, [MARGINS.left, width - MARGINS.right]),
+        x: scaleLinear(xDomain, [MARGINS.left, plotRight]),
         y: scaleLinear(yDomain, [plotBottom, plotTop]),
     };
 
@@ -86,12 +87,7 @@ export function ChartFrame({
                     {width > 0 && (
                         <Svg width={width} height={height}>
                             {renderBackground?.(scales)}
-                            <ChartAxes
-                                scales={scales}
-                                width={width}
-                                height={height}
-                                {...axisOptions}
-                            />
+                            <ChartAxes scales={scales} height={height} {...axisOptions} />
                             {scrubbedX !== null && (
                                 <Line
                                     x1={scales.x(scrubbedX)}

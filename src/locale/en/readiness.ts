@@ -90,7 +90,7 @@ export const readiness = {
         duration: 'at rest',
         heartRate: 'Heart rate',
         beatsDescription: 'Time between the last {{count}} beats.',
-        beatsUnit: 'ms between beats',
+        beatsTitle: 'Time between beats',
         beat: 'Beat {{number}}',
         kit: 'Kit',
         connecting: 'Searching',

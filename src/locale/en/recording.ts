@@ -92,7 +92,7 @@ export const recording = {
         remainingLabel: 'Recovery: {{time}} left',
         now: 'Now',
         peak: 'Peak',
-        hardWorkEnd: 'Eased',
+        hardWorkEnd: 'Finish',
         timedFromHardWork: 'Timed from the end of the hard work, which came before Stop.',
         finish: 'Finish',
         finishEarly: 'Finish without recovery',

@@ -33,22 +33,27 @@ function BeatChart({ intervalsMs }: { intervalsMs: number[] }): ReactElement {
     const firstIndex = Math.max(0, intervalsMs.length - CHARTED_BEAT_COUNT);
     const points = intervalsMs.slice(firstIndex).map((y, index) => ({ x: firstIndex + index, y }));
     return (
-        <LineChart
-            label={t('capture.beatsDescription', { count: points.length })}
-            height={CHART_HEIGHT}
-            xDomain={[firstIndex, firstIndex + CHARTED_BEAT_COUNT - 1]}
-            yUnit={t('capture.beatsUnit')}
-            formatX={(index) => t('capture.beat', { number: index + 1 })}
-            series={[
-                {
-                    points,
-                    color: 'heartRate',
-                    markers: 'last',
-                    isSmooth: true,
-                    formatValue: formatHrv,
-                },
-            ]}
-        />
+        <VStack gap={1}>
+            <Text variant="caption" color="textMuted">
+                {t('capture.beatsTitle')}
+            </Text>
+            <LineChart
+                label={t('capture.beatsDescription', { count: points.length })}
+                height={CHART_HEIGHT}
+                xDomain={[firstIndex, firstIndex + CHARTED_BEAT_COUNT - 1]}
+                yUnit={t('milliseconds')}
+                formatX={(index) => t('capture.beat', { number: index + 1 })}
+                series={[
+                    {
+                        points,
+                        color: 'heartRate',
+                        markers: 'last',
+                        isSmooth: true,
+                        formatValue: formatHrv,
+                    },
+                ]}
+            />
+        </VStack>
     );
 }
 

@@ -23,7 +23,7 @@ import { ScreenAwakeNotice, SessionHeader } from '../session-header';
 import { useDensity } from '../use-density';
 import { LiveHeartRate, LiveMap, LiveSectionals, LiveSpeed, LiveStrides } from './live-figures';
 
-const styles = StyleSheet.create({ course: { flexGrow: 1 } });
+const styles = StyleSheet.create({ growing: { flexGrow: 1 } });
 
 function ElapsedTime(): ReactElement {
     const { t } = useTranslation('recording');
@@ -110,14 +110,16 @@ export function LiveView(): ReactElement {
             footer={<HoldButton icon={Square} label={t('live.stop')} onHold={stopSession} />}
         >
             <StationaryPrompt />
-            <FigureRow>
-                <LiveSpeed />
-                <LiveHeartRate />
-            </FigureRow>
-            {hasMotionSensors && <LiveStrides />}
+            <VStack gap={2} justify="space-evenly" style={styles.growing}>
+                <FigureRow>
+                    <LiveSpeed />
+                    <LiveHeartRate />
+                </FigureRow>
+                {hasMotionSensors && <LiveStrides />}
+            </VStack>
             <ScreenAwakeNotice />
             {hasLocation ? (
-                <VStack gap={2} style={styles.course}>
+                <VStack gap={2} style={styles.growing}>
                     <LiveMap />
                     <LiveSectionals />
                 </VStack>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Horse, Membership, Track } from '@/api/types';
 import { useMembership } from '@/hooks/use-account';
-import { useHorses, useMembers, useTracks } from '@/hooks/use-records';
+import { useHorses, useMembers, useStable, useTrack, useTracks } from '@/hooks/use-records';
 import { useStoredChoice } from '@/hooks/use-stored-choice';
 
 export interface SessionChoices {
@@ -24,6 +24,7 @@ export function useSessionChoices(initialHorseId: string | undefined): SessionCh
     const membership = useMembership();
     const horses = useHorses().filter((horse) => !horse.archived);
     const tracks = useTracks();
+    const defaultTrack = useTrack(useStable()?.defaultTrackId) ?? tracks.at(0) ?? null;
     const otherRiders = useMembers().filter(
         ({ id, role, status }) => id !== membership?.id && role === 'jockey' && status === 'active',
     );
@@ -31,7 +32,7 @@ export function useSessionChoices(initialHorseId: string | undefined): SessionCh
     const [riderId, selectRider] = useStoredChoice<string | null>('rider');
     const [trackChoice, storeTrack] = useStoredChoice<{ id: string | null }>('track');
 
-    const defaultTrack = trackChoice?.id === null ? null : (tracks.at(0) ?? null);
+    const fallbackTrack = trackChoice?.id === null ? null : defaultTrack;
     return {
         horses,
         horse: horses.find(({ id, isReadOnly }) => id === horseId && !isReadOnly) ?? null,
@@ -40,7 +41,7 @@ export function useSessionChoices(initialHorseId: string | undefined): SessionCh
         rider: otherRiders.find(({ id }) => id === riderId) ?? null,
         selectRider,
         tracks,
-        track: tracks.find(({ id }) => id === trackChoice?.id) ?? defaultTrack,
+        track: tracks.find(({ id }) => id === trackChoice?.id) ?? fallbackTrack,
         selectTrack: (id) => storeTrack({ id }),
     };
 }
