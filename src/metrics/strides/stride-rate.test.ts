@@ -1,4 +1,4 @@
-import { createStrides } from '@dev/validate/strides-fixtures';
+import { createStrides } from '@dev/testing/synthetic-strides';
 
 import { createStrideRateLookup, getStrideLengthM } from './stride-rate';
 

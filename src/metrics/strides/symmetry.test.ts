@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { LIMBS } from '@/metrics/types';
-import { createStrides } from '@dev/validate/strides-fixtures';
+import { createStrides } from '@dev/testing/synthetic-strides';
 
 import { assessSymmetry, getDecidingComparison, getSymmetryCoverage } from './symmetry';
 
