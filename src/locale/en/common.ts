@@ -22,7 +22,6 @@ export const common = {
         errorMessage: 'Nothing has been lost. Try again.',
         offlineTitle: 'No signal',
         offlineMessage: 'This needs a connection. Try again when you have signal.',
-        saveFailed: 'That could not be saved. Try again.',
     },
     crash: {
         title: 'This screen hit a problem',
