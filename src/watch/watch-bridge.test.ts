@@ -57,7 +57,7 @@ function createHarness(units = 'metric') {
         await services.clock.advanceAsync(durationMs);
     };
     const getPhase = () => recorder.store.getState().phase;
-    return { services, recorder, getSnapshot, getPhase, sendCommand, prepareSession, gallop };
+    return { services, recorder, getSnapshot, getPhase, sendCommand, prepareSession, runGallop };
 }
 
 describe('snapshots', () => {
@@ -75,7 +75,7 @@ describe('snapshots', () => {
     });
 
     it("mirrors the recorder's heart rate, distance and pace", async () => {
-        const { recorder, getSnapshot, gallop } = createHarness();
+        const { recorder, getSnapshot, runGallop } = createHarness();
 
         await runGallop(40_000);
 
@@ -87,7 +87,7 @@ describe('snapshots', () => {
     });
 
     it('uses furlongs in imperial units', async () => {
-        const { getSnapshot, gallop } = createHarness('imperial');
+        const { getSnapshot, runGallop } = createHarness('imperial');
 
         await runGallop(10_000);
 
@@ -95,7 +95,7 @@ describe('snapshots', () => {
     });
 
     it('shows a dash and a warning while the girth sensor is lost', async () => {
-        const { services, getSnapshot, gallop } = createHarness();
+        const { services, getSnapshot, runGallop } = createHarness();
         await runGallop(10_000);
 
         services.settings.setState({ offSensors: ['girth'] });
@@ -189,7 +189,7 @@ describe('start', () => {
 
 describe('stop', () => {
     it('begins the recovery countdown', async () => {
-        const { sendCommand, gallop } = createHarness();
+        const { sendCommand, runGallop } = createHarness();
         await runGallop(MIN_SESSION_DURATION_MS + 1000);
 
         const reply = await sendCommand('stop');
@@ -198,7 +198,7 @@ describe('stop', () => {
     });
 
     it('does not discard a session that is too short to save', async () => {
-        const { getPhase, sendCommand, gallop } = createHarness();
+        const { getPhase, sendCommand, runGallop } = createHarness();
         await runGallop(10_000);
 
         const reply = await sendCommand('stop');
@@ -210,7 +210,7 @@ describe('stop', () => {
     });
 
     it('ignores a command for another session', async () => {
-        const { getPhase, sendCommand, gallop } = createHarness();
+        const { getPhase, sendCommand, runGallop } = createHarness();
         await runGallop(MIN_SESSION_DURATION_MS + 1000);
 
         await sendCommand('stop', { sessionId: 'earlier' });
