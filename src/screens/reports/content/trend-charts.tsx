@@ -16,6 +16,7 @@ import { addDays, getDayNumber } from '@/metrics/dates';
 import type { RecoverySection, SpeedSection, SymmetrySection } from '@/metrics/report/types';
 import { CONSECUTIVE_SESSION_THRESHOLD_PERCENT } from '@/metrics/strides';
 import type { TrendPoint } from '@/metrics/trends';
+import { getValueDomain } from '@/screens/shared/value-domain';
 
 import type { SectionChartProps } from './chart-props';
 import { formatPercent } from './section-text';
@@ -44,13 +45,6 @@ function createDateTicks(points: ChartPoint[]): AxisTick[] {
     }));
 }
 
-function getSpeedDomainMs(points: TrendPoint[]): [number, number] {
-    const values = points.map(({ value }) => value);
-    const [min, max] = [Math.min(...values), Math.max(...values)];
-    const spanMs = Math.max((max - min) * AXIS_HEADROOM_FACTOR, MIN_SPEED_AXIS_SPAN_MS);
-    return [(min + max - spanMs) / 2, (min + max + spanMs) / 2];
-}
-
 export function SpeedChart({
     content: { points, line },
     label,
@@ -62,7 +56,10 @@ export function SpeedChart({
         toChartPoint({ date, value: format.convertSpeed(value) });
     const speeds = points.map(convertPoint);
     const linePoints = line ? [line.from, line.to] : [];
-    const [minMs, maxMs] = getSpeedDomainMs([...points, ...linePoints]);
+    const [minMs, maxMs] = getValueDomain(
+        [...speedsMs, ...linePoints.map(({ value }) => value)],
+        MIN_SPEED_AXIS_SPAN_MS,
+    );
     return (
         <>
             <MetricGrid columnCount={2}>

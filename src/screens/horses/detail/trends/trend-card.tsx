@@ -18,6 +18,7 @@ import { formatDateRange, formatDay, formatFullDate, formatShortDate, joinFacts 
 import { addDays, DAYS_PER_WEEK, getDayNumber } from '@/metrics/dates';
 import { CONSECUTIVE_SESSION_THRESHOLD_PERCENT } from '@/metrics/strides/symmetry-flag';
 import type { TrendPoint } from '@/metrics/trends';
+import { getValueDomain } from '@/screens/shared/value-domain';
 
 import { createFigureFormat, getMetricLabel, type FigureFormat } from '../figure-format';
 import { CaveatNotes } from '../figure-parts';
@@ -29,7 +30,6 @@ const CHART_HEIGHT = 208;
 const MAX_MARKER_COUNT = 14;
 /** The y axis spans at least this many `minChange`, so that noise does not fill the chart. */
 const MIN_AXIS_SPAN_FACTOR = 6;
-const AXIS_PADDING_FACTOR = 1.24;
 /** From this many days on, an axis date needs its year. */
 const LONG_PERIOD_DAY_COUNT = 365;
 const UNEVEN_BAND = {
@@ -44,12 +44,6 @@ export function formatEntryDate(date: string, { metric, today }: TrendQuery): st
     return TREND_SOURCES[metric] === 'weeks'
         ? formatDateRange(addDays(date, 1 - DAYS_PER_WEEK), date, today)
         : formatDay(date, today);
-}
-
-function getYDomain(values: number[], minSpan: number): [number, number] {
-    const [min, max] = [Math.min(...values), Math.max(...values)];
-    const halfSpan = Math.max((max - min) * AXIS_PADDING_FACTOR, minSpan) / 2;
-    return [Math.max(0, (min + max) / 2 - halfSpan), (min + max) / 2 + halfSpan];
 }
 
 interface TrendProps {
@@ -124,7 +118,7 @@ function TrendChart({ trend, query, figureFormat }: TrendProps): ReactElement {
             series={series}
             bands={metric === 'symmetry' ? [UNEVEN_BAND] : undefined}
             xDomain={[0, lastX]}
-            yDomain={getYDomain(
+            yDomain={getValueDomain(
                 [...[...points, ...linePoints].map(({ y }) => y), ...(isTotal ? [0] : [])],
                 FIGURE_MEANINGS[metric].minChange * MIN_AXIS_SPAN_FACTOR * factor,
             )}
