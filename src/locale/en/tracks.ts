@@ -16,7 +16,6 @@ export const tracks = {
         name: 'Name',
         namePlaceholder: 'For example Main turf',
         nameRequired: 'Give the track a name.',
-        nameTooLong: 'Keep the name to {{max}} characters.',
         nameTaken: 'You already have a track with this name.',
         surface: 'Surface',
         outline: 'Outline',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createNameSchema } from '@/account/schemas';
 import type { Track, TrackInput } from '@/api/types';
 import { i18n } from '@/locale';
 import type { Coordinate } from '@/metrics/types';
@@ -24,15 +25,10 @@ export function createTrackSchema(
 ): z.ZodType<TrackFormValues, TrackFormValues> {
     const normalizedNames = new Set(takenNames.map((name) => name.toLowerCase()));
     return z.object({
-        name: z
-            .string()
-            .trim()
-            .min(1, i18n.t('tracks:editor.nameRequired'))
-            .max(MAX_NAME_LENGTH, i18n.t('tracks:editor.nameTooLong', { max: MAX_NAME_LENGTH }))
-            .refine(
-                (name) => !normalizedNames.has(name.toLowerCase()),
-                i18n.t('tracks:editor.nameTaken'),
-            ),
+        name: createNameSchema(i18n.t('tracks:editor.nameRequired'), MAX_NAME_LENGTH).refine(
+            (name) => !normalizedNames.has(name.toLowerCase()),
+            i18n.t('tracks:editor.nameTaken'),
+        ),
         surface: z.custom<TrackFormValues['surface']>(),
         shape: z.custom<TrackFormValues['shape']>(),
         lengthM: z.number(),
