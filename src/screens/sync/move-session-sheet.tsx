@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Horse } from '@/api/types';
-import { Avatar, SelectSheet } from '@/components';
+import { SelectSheet } from '@/components';
+import { createHorseOption } from '@/screens/shared/horse-options';
 import { trySave } from '@/screens/shared/try-save';
 import type { OutboxEntry } from '@/sync/outbox-entry';
 import type { StableContext } from '@/sync/stable-context';
@@ -26,11 +27,7 @@ export function MoveSessionSheet({
     const options = horses
         .filter(({ id, archived }) => id !== currentHorseId && !archived)
         .filter(({ id }) => !repository.outbox.find('horses', id)?.refusal)
-        .map(({ id, name, colour }) => ({
-            value: id,
-            label: name,
-            left: <Avatar name={name} colour={colour} size={36} />,
-        }));
+        .map(createHorseOption);
 
     return (
         <SelectSheet
