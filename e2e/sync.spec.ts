@@ -3,7 +3,7 @@ import { addHorse, addMember, createSmallStable } from '@dev/seed/builders';
 import { unwrapResponse } from '@/api/client';
 
 import { submitSignIn } from './support/account';
-import { finishSession, startSession } from './support/recording';
+import { finishSession, holdStop, RECOVERY_TIME_MS, startSession } from './support/recording';
 import { expect, test } from './support/test';
 
 const GALLOP_TIME_MS = 69_000;
@@ -84,6 +84,29 @@ test('a 401 does not interrupt a recording', async ({ page, phone, apiUrl }) => 
     await page.waitForFunction(() => !firstlotDev.runtime.account.store.getState().isAuthenticated);
 
     await expect(page.getByRole('button', { name: 'Hold to stop' })).toBeVisible();
+});
+
+test('a rider revoked during a recording finishes and uploads it', async ({
+    page,
+    phone,
+    apiUrl,
+}) => {
+    const stable = await createSmallStable(apiUrl);
+    const rider = await addMember(stable, 'jockey');
+    await phone.signIn(rider);
+    await startSession(phone, stable.horse.id);
+    const id = await page.evaluate(() => firstlotDev.runtime.recorder.store.getState().sessionId);
+    const params = { ...stable.params, path: { id: rider.membershipId } };
+    await unwrapResponse(stable.api.POST('/memberships/{id}/revoke', { params }));
+    await phone.advanceClock(GALLOP_TIME_MS);
+    await page.waitForFunction(
+        () => firstlotDev.runtime.account.store.getState().stableId === null,
+    );
+
+    await holdStop(phone);
+    await phone.advanceClock(RECOVERY_TIME_MS);
+
+    await expectUpload(stable, id, stable.horse.id);
 });
 
 test('a session whose horse was deleted is moved to another', async ({ page, phone, apiUrl }) => {

@@ -88,6 +88,12 @@ class TestRedeem:
 
         assert sum(response.is_success for response in responses) == 1
 
+    def test_retry_after_a_lost_response_succeeds(self, api, invite):
+        user, code = api.create_user(), api.get_code(EMAIL)
+        redeem_code(user, code)
+
+        assert get_json(redeem_code(user, code))["id"] == invite["id"]
+
     def test_code_expires(self, api, db):
         db.execute(update(Membership).values(invite_expires_at=get_current_time()))
 

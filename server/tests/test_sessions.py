@@ -1,11 +1,13 @@
 import gzip
 import json
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import func, select
 
 from dev.session_bodies import create_manual_body, create_recorded_body
+from firstlot.kit.models import get_current_time
 from firstlot.models import SessionRecording
 from tests.support.actor import create_track_body, get_error, get_json
 
@@ -191,6 +193,14 @@ class TestJockey:
         trainer.revoke(jockey)
 
         assert jockey.post("/sessions", body).status_code == 201
+
+    def test_can_upload_after_revocation_with_a_clock_that_is_ahead(self, trainer, jockey, body):
+        started_at = get_current_time() + timedelta(days=1)
+        ended_at = (started_at + timedelta(minutes=10)).isoformat()
+        times = {"startedAt": started_at.isoformat(), "endedAt": ended_at, "sentAt": ended_at}
+        trainer.revoke(jockey)
+
+        assert jockey.post("/sessions", body | times).status_code == 201
 
     def test_retry_after_revocation_does_not_reveal_new_notes(self, trainer, jockey, body):
         jockey.post("/sessions", body)

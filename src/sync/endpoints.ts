@@ -53,7 +53,15 @@ export function createEndpoints({ api, stableId, services }: SyncRun): Endpoints
                 unwrapResponse(api.DELETE('/sensor-sets/{id}', { params: getParams(id) })),
         },
         sessions: {
-            create: (body) => uploadSession(api, stableId, body, services.lifecycle.isForeground),
+            create: (body) => {
+                const sentAt = new Date(services.clock.getWallTimeMs()).toISOString();
+                return uploadSession(
+                    api,
+                    stableId,
+                    { ...body, sentAt },
+                    services.lifecycle.isForeground,
+                );
+            },
             update: (id, body) =>
                 unwrapResponse(api.PATCH('/sessions/{id}', { params: getParams(id), body })),
             delete: (id) => unwrapResponse(api.DELETE('/sessions/{id}', { params: getParams(id) })),

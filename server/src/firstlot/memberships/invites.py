@@ -96,7 +96,17 @@ def redeem_invite(
     db: Session, settings: Settings, user: User, code: str
 ) -> schemas.AccountMembership:
     """The code is the credential, so the account's address need not be the invited one."""
-    membership = _lock_invite(db, compute_digest(settings.signing_secret, code))
+    code_digest = compute_digest(settings.signing_secret, code)
+    # A redeemed code keeps its digest, so that a retry after a lost response succeeds.
+    redeemed_membership = db.scalar(
+        select(Membership).filter_by(
+            invite_code_digest=code_digest, user_id=user.id, status="active"
+        )
+    )
+    if redeemed_membership is not None:
+        return schemas.AccountMembership.model_validate(redeemed_membership)
+
+    membership = _lock_invite(db, code_digest)
     if membership is None:
         raise ApiError(ErrorCode.INVALID_CODE, "The code is invalid or has expired", field="code")
     active_membership = select(Membership).filter_by(
@@ -110,7 +120,6 @@ def redeem_invite(
         anonymize_history(db, membership)
     membership.user_id = user.id
     membership.status = "active"
-    membership.invite_code_digest = None
     membership.invite_expires_at = None
     membership.upload_cutoff_at = None
     reset_access(db, membership)

@@ -117,6 +117,9 @@ class SessionCreate(Schema):
     notes: Notes = ""
     started_at: Timestamp
     ended_at: Timestamp
+    sent_at: Timestamp | None = Field(
+        default=None, description="The phone's time at the upload, which shows its clock's error."
+    )
     local_date: LocalDate
     utc_offset_minutes: int = Field(ge=-MAX_UTC_OFFSET_MINUTES, le=MAX_UTC_OFFSET_MINUTES)
     trim: Trim | None = None

@@ -1,9 +1,12 @@
 """Stores a new session. A recording is accepted whenever its horse exists."""
 
+from datetime import datetime, timedelta
+
 from sqlalchemy.orm import Session
 
 from firstlot.access import Access
 from firstlot.horses.service import get_referenced_horse, require_writable_horse
+from firstlot.kit.models import get_current_time
 from firstlot.memberships.models import Membership
 from firstlot.sessions import schemas
 from firstlot.sessions.columns import (
@@ -56,7 +59,7 @@ def _store_session(db: Session, access: Access, body: schemas.SessionCreate) -> 
     horse = get_referenced_horse(db, access, body.horse_id)
     if body.entry_method == "manual":
         require_writable_horse(horse)
-    session = WorkSession(**body.model_dump(exclude={"metrics", *RECORDING_FIELDS}))
+    session = WorkSession(**body.model_dump(exclude={"metrics", "sent_at", *RECORDING_FIELDS}))
     session.track_id = resolve_reference(db, access, Track, body.track_id)
     session.recording = _create_recording(body)
     set_rider(db, access, session, _resolve_rider_id(db, access, body.rider_id))
@@ -66,11 +69,17 @@ def _store_session(db: Session, access: Access, body: schemas.SessionCreate) -> 
     return session
 
 
+def _get_earliest_start_time(body: schemas.SessionCreate) -> datetime:
+    """Return `started_at`, corrected if the phone's clock is ahead of the server's."""
+    clock_error = body.sent_at - get_current_time() if body.sent_at else timedelta()
+    return body.started_at - max(clock_error, timedelta())
+
+
 def create_session(
     db: Session, access: Access, body: schemas.SessionCreate
 ) -> schemas.SessionSummary:
     cutoff_time = access.membership.upload_cutoff_at
-    if cutoff_time is None or body.started_at >= cutoff_time:
+    if cutoff_time is None or _get_earliest_start_time(body) >= cutoff_time:
         access.require_active()
     session = find_created_record(db, access, WorkSession, select_visible_sessions(access), body.id)
     if session is None:
