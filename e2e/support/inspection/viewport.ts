@@ -34,7 +34,7 @@ export function getScrollRange(page: Page): Promise<number> {
     });
 }
 
-export async function resizeViewport(page: Page, size: ViewportSize): Promise<void> {
+async function resizeViewport(page: Page, size: ViewportSize): Promise<void> {
     await page.setViewportSize(size);
     await waitForStableLayout(page);
 }

@@ -105,20 +105,20 @@ export function getPositionAt(vertices: TraceVertex[], timeMs: number): Coordina
     );
 }
 
-/** Numbers the end of each sectional. Where marks would overlap, the later one is kept. */
+/** Numbers the end of each sectional. A mark that would overlap a later one or `position` is omitted. */
 export function createMarks(
     vertices: TraceVertex[],
     sectionals: MapSectional[],
     { project }: Projection,
+    position: Point | null,
 ): Mark[] {
     const marks: Mark[] = [];
     for (const { index, endTimeMs } of [...sectionals].reverse()) {
         const point = project(getPositionAt(vertices, endTimeMs));
-        if (
-            marks.every(
-                (mark) => Math.hypot(mark.x - point.x, mark.y - point.y) >= MIN_MARK_SPACING,
-            )
-        ) {
+        const isClear = (position ? [position, ...marks] : marks).every(
+            ({ x, y }) => Math.hypot(x - point.x, y - point.y) >= MIN_MARK_SPACING,
+        );
+        if (isClear) {
             marks.push({ ...point, label: String(index + 1) });
         }
     }

@@ -109,6 +109,15 @@ export function TrackMap({
         .runOnJS(true)
         .onEnd((event) => scene && onPressCoordinate?.(scene.projection.invert(event)));
     const hasTrace = scene !== null && scene.vertices.length > 0;
+    const position =
+        hasTrace && positionTimeMs !== undefined
+            ? scene.projection.project(
+                  getPositionAt(
+                      scene.vertices,
+                      positionTimeMs === 'last' ? Infinity : positionTimeMs,
+                  ),
+              )
+            : null;
 
     return (
         <View onLayout={handleLayout} style={styles.map(height)}>
@@ -132,19 +141,11 @@ export function TrackMap({
                                         scene.vertices,
                                         sectionals,
                                         scene.projection,
+                                        position,
                                     )}
                                 />
                             )}
-                            {hasTrace && positionTimeMs !== undefined && (
-                                <PositionLayer
-                                    {...scene.projection.project(
-                                        getPositionAt(
-                                            scene.vertices,
-                                            positionTimeMs === 'last' ? Infinity : positionTimeMs,
-                                        ),
-                                    )}
-                                />
-                            )}
+                            {position && <PositionLayer {...position} />}
                         </Svg>
                     )}
                 </View>

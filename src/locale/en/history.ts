@@ -122,7 +122,7 @@ export const history = {
         difference: 'Change',
         work: 'The work',
         closingTimes: 'Closing times',
-        unit: { v200: '{{unit}} at\u00a0200\u00a0bpm', strideLength: '{{unit}} at\u00a0{{speed}}' },
+        unit: { v200: '{{unit}}\nat 200 bpm', strideLength: '{{unit}}\nat {{speed}}' },
         effortDistance: 'Distance',
         peakHr: 'Peak',
         heartRateAfter: 'After {{time}}',
