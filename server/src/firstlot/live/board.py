@@ -1,16 +1,13 @@
 """Applies riders' events to the store and tells the stable's viewers."""
 
 import time
-from collections.abc import Awaitable, Callable
 
 from firstlot.kit.database import ConnectionPool
 from firstlot.kit.errors import ApiError, ErrorCode
+from firstlot.live.batcher import Broadcast, UpdateBatcher
 from firstlot.live.clients import LiveClient, get_horse_name
 from firstlot.live.schemas import LiveMetricsMessage, LiveStart, LiveStateMessage, LiveStop
 from firstlot.live.store import LiveRecord, LiveStore, load_current_records
-
-# Sends a message to every viewer of the stable with the given id.
-Broadcast = Callable[[str, LiveStateMessage], Awaitable[None]]
 
 
 def _require_rider(client: LiveClient, record: LiveRecord) -> None:
@@ -24,6 +21,7 @@ class LiveBoard:
         self._pool = pool
         self._store = store
         self._broadcast = broadcast
+        self._batcher = UpdateBatcher(broadcast)
 
     async def build_replay(self, stable_id: str) -> LiveStateMessage:
         sessions = [
@@ -67,8 +65,7 @@ class LiveBoard:
         await self._store.save_record(client.stable_id, record)
 
         session = record.build_session(metrics.readings, metrics.progress)
-        state = LiveStateMessage(is_replay=False, sessions=[session], ended_session_ids=[])
-        await self._broadcast(client.stable_id, state)
+        await self._batcher.send_update(client.stable_id, session)
 
     async def stop_session(self, client: LiveClient, stop: LiveStop) -> None:
         record = await self._store.get_record(client.stable_id, stop.session_id)
