@@ -46,7 +46,7 @@ def client(server):
 
 
 @pytest.fixture
-def ids(client):
+def record_ids(client):
     """Existing ids by resource, so that generated requests get past the lookups."""
     horse_id = create_horse(client)
     bodies = {
@@ -71,17 +71,17 @@ def ids(client):
     phases=[Phase.explicit, Phase.generate],
     suppress_health_check=list(HealthCheck),
 )
-def test_response_conforms_to_the_schema(case, server, client, ids):
+def test_response_conforms_to_the_schema(case, server, client, record_ids):
     resource = case.path.split("/")[1]
-    if "{id}" in case.path and resource in ids:
-        case.path_parameters["id"] = ids[resource]
+    if "{id}" in case.path and resource in record_ids:
+        case.path_parameters["id"] = record_ids[resource]
     if isinstance(case.body, dict) and "horseId" in case.body:
-        case.body["horseId"] = ids["horses"]
+        case.body["horseId"] = record_ids["horses"]
 
     response = case.call(
         base_url=server.url,
         headers={"Authorization": client.headers["Authorization"]},
-        params={"stableId": ids["stables"]},
+        params={"stableId": record_ids["stables"]},
         timeout=TIMEOUT_S,
     )
 

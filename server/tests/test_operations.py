@@ -61,19 +61,19 @@ def test_migrations_can_be_reverted():
 
 class TestLogs:
     @pytest.fixture
-    def lines(self, caplog, fakes, trainer, horse_id):
+    def log_lines(self, caplog, fakes, trainer, horse_id):
         """The log of an upload whose weather lookup fails with the URL in its message."""
         caplog.set_level(logging.INFO, logger="firstlot")
         fakes.weather.mode = "fail"
         trainer.create_session(horse_id)
         return [JsonFormatter().format(record) for record in caplog.records]
 
-    def test_describe_the_request_and_the_failure(self, lines):
-        request, failure = map(json.loads, lines)
+    def test_describe_the_request_and_the_failure(self, log_lines):
+        request, failure = map(json.loads, log_lines)
 
         assert (request["method"], request["path"], request["status"]) == ("POST", "/sessions", 201)
         assert failure["exception"] == "httpx.HTTPStatusError"
 
-    def test_hold_no_token_or_coordinate(self, trainer, lines):
+    def test_hold_no_token_or_coordinate(self, trainer, log_lines):
         for secret in (trainer.token, "-33.9", "151.23"):
-            assert secret not in "".join(lines)
+            assert secret not in "".join(log_lines)

@@ -57,33 +57,33 @@ class TestHorseLimit:
 
 class TestDowngrade:
     @pytest.fixture(autouse=True)
-    def ids(self, trainer):
-        ids = {name: trainer.create_horse(name=name)["id"] for name in ("C", "B", "A")}
+    def horse_ids(self, trainer):
+        horse_ids = {name: trainer.create_horse(name=name)["id"] for name in ("C", "B", "A")}
         trainer.set_plan("free")
-        return ids
+        return horse_ids
 
     def test_keeps_the_earliest_horse_writable(self, trainer):
         assert get_writable_names(trainer) == ["C"]
 
-    def test_trainer_chooses_the_writable_horses(self, trainer, ids):
-        trainer.put("/plans/active-horses", {"horseIds": [ids["A"]]})
+    def test_trainer_chooses_the_writable_horses(self, trainer, horse_ids):
+        trainer.put("/plans/active-horses", {"horseIds": [horse_ids["A"]]})
 
         assert get_writable_names(trainer) == ["A"]
 
-    def test_choice_survives_a_restored_purchase(self, trainer, ids):
-        trainer.put("/plans/active-horses", {"horseIds": [ids["A"]]})
+    def test_choice_survives_a_restored_purchase(self, trainer, horse_ids):
+        trainer.put("/plans/active-horses", {"horseIds": [horse_ids["A"]]})
 
         trainer.set_plan("free")
 
         assert get_writable_names(trainer) == ["A"]
 
-    def test_choice_cannot_exceed_the_limit(self, trainer, ids):
-        response = trainer.put("/plans/active-horses", {"horseIds": list(ids.values())})
+    def test_choice_cannot_exceed_the_limit(self, trainer, horse_ids):
+        response = trainer.put("/plans/active-horses", {"horseIds": list(horse_ids.values())})
 
         assert get_error(response) == "horse_limit_reached horseIds"
 
-    def test_archiving_makes_the_next_horse_writable(self, trainer, ids):
-        trainer.patch(f"/horses/{ids['C']}", {"archived": True})
+    def test_archiving_makes_the_next_horse_writable(self, trainer, horse_ids):
+        trainer.patch(f"/horses/{horse_ids['C']}", {"archived": True})
 
         assert get_writable_names(trainer) == ["B"]
 
@@ -94,19 +94,19 @@ class TestDowngrade:
 
         assert [horse["isReadOnly"] for horse in trainer.sync(page)["horses"]] == [False, False]
 
-    def test_read_only_horse_cannot_be_edited(self, trainer, ids):
-        response = trainer.patch(f"/horses/{ids['A']}", {"notes": "Changed"})
+    def test_read_only_horse_cannot_be_edited(self, trainer, horse_ids):
+        response = trainer.patch(f"/horses/{horse_ids['A']}", {"notes": "Changed"})
 
         assert get_error(response) == "horse_read_only"
 
-    def test_read_only_horse_can_be_archived(self, trainer, ids):
-        assert get_json(trainer.patch(f"/horses/{ids['A']}", {"archived": True}))["archived"]
+    def test_read_only_horse_can_be_archived(self, trainer, horse_ids):
+        assert get_json(trainer.patch(f"/horses/{horse_ids['A']}", {"archived": True}))["archived"]
 
-    def test_read_only_horse_accepts_a_recording(self, trainer, ids):
-        assert trainer.post("/sessions", create_recorded_body(ids["A"])).status_code == 201
+    def test_read_only_horse_accepts_a_recording(self, trainer, horse_ids):
+        assert trainer.post("/sessions", create_recorded_body(horse_ids["A"])).status_code == 201
 
-    def test_read_only_horse_refuses_a_manual_entry(self, trainer, ids):
-        response = trainer.post("/sessions", create_manual_body(ids["A"]))
+    def test_read_only_horse_refuses_a_manual_entry(self, trainer, horse_ids):
+        response = trainer.post("/sessions", create_manual_body(horse_ids["A"]))
 
         assert get_error(response) == "horse_read_only"
 

@@ -6,30 +6,34 @@ from tests.support.actor import create_sensor_body, create_sensor_set_body, get_
 
 class TestPairingOnTwoPhones:
     @pytest.fixture
-    def first(self, trainer):
+    def first_sensor(self, trainer):
         body = create_sensor_body(serialNumber="174630000192", limb="LF")
         return get_json(trainer.post("/sensors", body))
 
     @pytest.fixture
-    def second_body(self, jockey, first):
-        body = create_sensor_body(serialNumber=first["serialNumber"], name="Second name")
+    def second_body(self, jockey, first_sensor):
+        body = create_sensor_body(serialNumber=first_sensor["serialNumber"], name="Second name")
         get_json(jockey.post("/sensors", body))
         return body
 
-    def test_merges_into_the_first_record(self, trainer, first, second_body):
+    def test_merges_into_the_first_record(self, trainer, first_sensor, second_body):
         [sensor] = trainer.sync()["sensors"]
 
-        assert (sensor["id"], sensor["name"], sensor["limb"]) == (first["id"], "Second name", "LF")
+        assert (sensor["id"], sensor["name"], sensor["limb"]) == (
+            first_sensor["id"],
+            "Second name",
+            "LF",
+        )
 
-    def test_retry_does_not_undo_a_later_change(self, trainer, jockey, first, second_body):
-        trainer.patch(f"/sensors/{first['id']}", {"name": "Later name"})
+    def test_retry_does_not_undo_a_later_change(self, trainer, jockey, first_sensor, second_body):
+        trainer.patch(f"/sensors/{first_sensor['id']}", {"name": "Later name"})
 
         assert get_json(jockey.post("/sensors", second_body))["name"] == "Later name"
 
-    def test_update_under_the_second_id_is_forwarded(self, jockey, first, second_body):
+    def test_update_under_the_second_id_is_forwarded(self, jockey, first_sensor, second_body):
         sensor = get_json(jockey.patch(f"/sensors/{second_body['id']}", {"limb": "RH"}))
 
-        assert (sensor["id"], sensor["limb"]) == (first["id"], "RH")
+        assert (sensor["id"], sensor["limb"]) == (first_sensor["id"], "RH")
 
     def test_deletion_under_the_second_id_is_forwarded(self, jockey, second_body):
         jockey.delete(f"/sensors/{second_body['id']}")
