@@ -7,6 +7,9 @@ import { createSyncedDevice } from '@dev/testing/test-device';
 
 import { SyncScreen } from './sync-screen';
 
+// `renderScreen` leaves Jest's fake timers installed, and an upload waits for a timer.
+beforeEach(() => jest.useRealTimers());
+
 async function renderRefusal(route, code, makeChange) {
     const { device, server } = await createSyncedDevice({
         records: { horses: [buildHorse({ id: 'a' })] },
