@@ -61,7 +61,7 @@ test('filling a heart rate gap adds its minutes at the chosen intensity', async 
     fireEvent.press(screen.getByRole('button', { name: 'Fill the gap' }));
     fireEvent.press(await screen.findByText('Steady'));
 
-    expect(screen.getByLabelText('Load: 18')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Load: 18')).toBeOnTheScreen();
 });
 
 test('a correction that cannot be stored is reported and changes nothing', async () => {
@@ -72,7 +72,7 @@ test('a correction that cannot be stored is reported and changes nothing', async
     fireEvent.press(await screen.findByText('Steady'));
 
     expect(await screen.findByRole('status')).toHaveTextContent(/full/);
-    expect(screen.getByText('Load is incomplete')).toBeOnTheScreen();
+    expect(await screen.findByText('Load is incomplete')).toBeOnTheScreen();
 });
 
 test("a read-only horse's session offers no edit", async () => {
