@@ -94,7 +94,7 @@ def test_malformed_json_is_refused(trainer, content):
     assert get_error(response) in {"bad_request", "validation_failed body"}
 
 
-@pytest.mark.parametrize("content", [b"", b"not gzip", gzip.compress(b"{}" * 1000)[:-10]])
+@pytest.mark.parametrize("content", [b"", b"not gzip", gzip.compress(b"{}" * 1000, mtime=0)[:-10]])
 def test_malformed_gzip_is_refused(trainer, content):
     response = trainer.post("/sessions", content=content, headers=GZIP_HEADERS)
 
