@@ -28,6 +28,7 @@ export const summary = {
         load: 'Load',
         incompleteLoad: 'Load, incomplete',
         totalDistance: 'Total distance',
+        effortTime: 'Time, {{distance}}',
         totalTime: 'Total time',
         fastWork: 'Fast work',
         intensity: 'Intensity',

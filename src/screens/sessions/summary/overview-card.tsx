@@ -57,7 +57,13 @@ function useFigures(session: Session): Figure[] {
     const headlineDistanceM = HEADLINE_DISTANCE_M[format.units];
     const closingTime = findTimedDistance(metrics.closingTimes, headlineDistanceM);
     return [
-        { label: t('overview.time'), ...measureTime(metrics.fastestEffortDurationS) },
+        {
+            // The title rounds the distance, so the label names the one that was timed.
+            label: t('overview.effortTime', {
+                distance: format.formatDistance(metrics.fastestEffortDistanceM),
+            }),
+            ...measureTime(metrics.fastestEffortDurationS),
+        },
         topSpeed,
         peakHr,
         {
