@@ -15,8 +15,8 @@ FURLONG_M = 201.168
 MEAN_SPEED_MS = 4
 
 
-def encode_deltas(values: Iterable[float]) -> list[int]:
-    return [after - before for before, after in pairwise([0, *map(round, values)])]
+def encode_deltas(values: Iterable[float]) -> str:
+    return ",".join(str(after - before) for before, after in pairwise([0, *map(round, values)]))
 
 
 def _create_timed_distance(generator: random.Random, distance_m: float) -> JsonObject:

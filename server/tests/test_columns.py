@@ -1,5 +1,3 @@
-from itertools import accumulate
-
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
@@ -12,6 +10,7 @@ from firstlot.sessions.columns import (
     LocationColumns,
     RecordingColumns,
     compress_columns,
+    decode_column,
     decompress_columns,
 )
 
@@ -39,12 +38,12 @@ def encode_locations(rows):
 
 @given(location_rows)
 def test_stored_locations_decode_to_the_same_rows(rows):
-    samples = {"locations": encode_locations(rows), "heartRates": {"timeMs": [], "bpm": []}}
+    samples = {"locations": encode_locations(rows), "heartRates": {"timeMs": "", "bpm": ""}}
     stored = compress_columns(RecordingColumns(samples=samples, stride_events=[]))
 
     columns = decompress_columns(stored).samples.locations.model_dump().values()
 
-    assert list(zip(*map(accumulate, columns), strict=True)) == rows
+    assert list(zip(*map(decode_column, columns), strict=True)) == rows
 
 
 @given(location_rows, st.integers(1, MAX_LAT_E7), st.sampled_from([-1, 1]))
@@ -58,7 +57,7 @@ def test_latitude_beyond_a_pole_is_refused(rows, excess, sign):
 @given(location_rows, st.sampled_from(list(LocationColumns.model_fields)))
 def test_columns_of_unequal_length_are_refused(rows, name):
     columns = encode_locations(rows)
-    columns[name].append(0)
+    columns[name] += ",0" if rows else "0"
 
     with pytest.raises(ValidationError, match="same length"):
         LocationColumns.model_validate(columns)
@@ -66,12 +65,18 @@ def test_columns_of_unequal_length_are_refused(rows, name):
 
 @pytest.mark.parametrize("value", [2**53 + 2, -(10**400)])
 def test_integer_that_javascript_cannot_hold_is_refused(value):
-    with pytest.raises(ValidationError, match="magnitude"):
-        HeartRateColumns(time_ms=[0], bpm=[value])
+    with pytest.raises(ValidationError, match="pattern"):
+        HeartRateColumns(time_ms="0", bpm=str(value))
+
+
+@pytest.mark.parametrize("column", ["1,", ",1", "1,,2", "01", "1.5", "1e3", "[1]", "NaN"])
+def test_malformed_column_is_refused(column):
+    with pytest.raises(ValidationError, match="pattern"):
+        HeartRateColumns(time_ms=column, bpm=column)
 
 
 def test_too_many_rows_are_refused():
-    column = [0] * (MAX_ROW_COUNT + 1)
+    column = encode_deltas([0] * (MAX_ROW_COUNT + 1))
 
     with pytest.raises(ValidationError, match="at most"):
         HeartRateColumns(time_ms=column, bpm=column)

@@ -51,7 +51,7 @@ export function encodeRecording(recording: Recording): EncodedRecording {
             },
         },
         strideEvents: LIMBS.map((limb) => encodeStrides(limb, recording.strides)).filter(
-            (columns) => columns.timeMs.length > 0,
+            (columns) => columns.timeMs !== '',
         ),
     };
 }
@@ -143,7 +143,7 @@ function encodeColumn<Key extends string | number>(
     rows: Record<Key, number | boolean>[],
     key: Key,
     scale = 1,
-): number[] {
+): string {
     const deltas = new Array<number>(rows.length);
     let previousValue = 0;
     for (let index = 0; index < rows.length; index += 1) {
@@ -153,11 +153,11 @@ function encodeColumn<Key extends string | number>(
         deltas[index] = value - previousValue;
         previousValue = value;
     }
-    return deltas;
+    return deltas.join(',');
 }
 
-function decodeColumn(deltas: number[]): number[] {
-    const values = deltas.slice();
+function decodeColumn(column: string): number[] {
+    const values = JSON.parse(`[${column}]`) as number[];
     for (let index = 1; index < values.length; index += 1) {
         values[index] += values[index - 1];
     }

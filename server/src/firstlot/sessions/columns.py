@@ -1,16 +1,18 @@
 """A recording as columns, which is how it travels and is stored.
 
-Every column is delta-encoded: the first element is a value, and each later element is the
+A column is a string of comma-separated integers. The first is a value, and each later one is the
 difference from the previous value. The suffix `E<n>` marks a value multiplied by 10^n and rounded.
+
+A string is validated by one pattern match. A JSON array would need a Python integer for each of a
+session's 200,000 elements, which doubles the time of an upload.
 """
 
-import math
-import zlib
-from contextlib import suppress
 from itertools import accumulate
 from typing import Annotated, Self
 
+import zstandard
 from pydantic import AfterValidator, Field, model_validator
+from pydantic_core import from_json
 
 from firstlot.kit.schemas import Schema
 from firstlot.sensors.schemas import Limb
@@ -20,42 +22,48 @@ FORMAT_VERSION = 1
 COMPRESSION_LEVEL = 1
 MAX_ROW_COUNT = 200_000
 DEGREE_SCALE = 10**7
-MAX_SAFE_INTEGER = 2**53 - 1
+# With at most 10 digits, the sum of `MAX_ROW_COUNT` elements is exact in JavaScript.
+INTEGER_PATTERN = "(0|-?[1-9][0-9]{0,9})"
 
 
-def _validate_magnitude(deltas: list[int]) -> list[int]:
-    """Keep every element exact in JavaScript.
+def _count_rows(column: str) -> int:
+    return column.count(",") + 1 if column else 0
 
-    The Euclidean norm bounds all elements, at a quarter of the cost of checking each one.
-    """
-    with suppress(OverflowError):
-        if math.hypot(*deltas) <= MAX_SAFE_INTEGER:
-            return deltas
-    raise ValueError(f"The magnitude of the elements must be at most {MAX_SAFE_INTEGER}")
+
+def _validate_row_count(column: str) -> str:
+    if _count_rows(column) > MAX_ROW_COUNT:
+        raise ValueError(f"A column must have at most {MAX_ROW_COUNT} elements")
+    return column
 
 
 Column = Annotated[
-    list[int], Field(max_length=MAX_ROW_COUNT, fail_fast=True), AfterValidator(_validate_magnitude)
+    str,
+    Field(pattern=f"^({INTEGER_PATTERN}(,{INTEGER_PATTERN})*)?$"),
+    AfterValidator(_validate_row_count),
 ]
 
 
+def decode_column(column: str) -> list[int]:
+    return list(accumulate(from_json(f"[{column}]")))
+
+
 def _require_range(minimum: int, maximum: int) -> AfterValidator:
-    def validate_range(deltas: list[int]) -> list[int]:
-        values = list(accumulate(deltas))
+    def validate_range(column: str) -> str:
+        values = decode_column(column)
         if values and (min(values) < minimum or max(values) > maximum):
             raise ValueError(f"Decoded values must be between {minimum} and {maximum}")
-        return deltas
+        return column
 
     return AfterValidator(validate_range)
 
 
-def _require_equal_lengths(*columns: list[int]) -> None:
-    if len({len(column) for column in columns}) > 1:
+def _require_equal_lengths(*columns: str) -> None:
+    if len({_count_rows(column) for column in columns}) > 1:
         raise ValueError("All columns must have the same length")
 
 
 class LocationColumns(Schema):
-    """Delta-encoded columns of equal length."""
+    """Columns of equal length, each a string of comma-separated integer deltas."""
 
     time_ms: Column
     lat_e7: Annotated[Column, _require_range(-90 * DEGREE_SCALE, 90 * DEGREE_SCALE)]
@@ -72,7 +80,7 @@ class LocationColumns(Schema):
 
 
 class HeartRateColumns(Schema):
-    """Delta-encoded columns of equal length."""
+    """Columns of equal length, each a string of comma-separated integer deltas."""
 
     time_ms: Column
     bpm: Column
@@ -84,7 +92,7 @@ class HeartRateColumns(Schema):
 
 
 class StrideColumns(Schema):
-    """The strides of one limb, as delta-encoded columns of equal length."""
+    """The strides of one limb, as strings of comma-separated integer deltas, of equal length."""
 
     limb: Limb
     time_ms: Column
@@ -120,8 +128,8 @@ class RecordingColumns(Schema):
 
 
 def compress_columns(columns: RecordingColumns) -> bytes:
-    return zlib.compress(columns.model_dump_json().encode(), COMPRESSION_LEVEL)
+    return zstandard.compress(columns.model_dump_json().encode(), COMPRESSION_LEVEL)
 
 
 def decompress_columns(data: bytes) -> RecordingColumns:
-    return RecordingColumns.model_validate_json(zlib.decompress(data))
+    return RecordingColumns.model_validate_json(zstandard.decompress(data))

@@ -14,6 +14,7 @@ from firstlot.sessions.columns import (
     FORMAT_VERSION,
     RecordingColumns,
     compress_columns,
+    decode_column,
 )
 from firstlot.sessions.models import SessionRecording, WorkSession
 from firstlot.sessions.service import select_visible_sessions, set_rider
@@ -42,7 +43,8 @@ def _get_start_position(body: schemas.SessionCreate) -> Coordinate | None:
         return None
     locations = body.samples.locations
     return Coordinate(
-        lat=locations.lat_e7[0] / DEGREE_SCALE, lon=locations.lon_e7[0] / DEGREE_SCALE
+        lat=decode_column(locations.lat_e7)[0] / DEGREE_SCALE,
+        lon=decode_column(locations.lon_e7)[0] / DEGREE_SCALE,
     )
 
 
