@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 
+import { createRecordingCache } from '@/metrics/recording-cache';
 import { sortByTime } from '@/metrics/time-series';
 import {
     type HeartRateSample,
@@ -24,6 +25,8 @@ const LOAD_CURVE_POINT_COUNT = 16;
 const MAX_INTEGER = 2 ** 31 - 1;
 const MAX_ROW_COUNT = 200_000;
 const MAX_DROPOUT_COUNT = 20_000;
+
+const getCachedStrideEvents = createRecordingCache<Schemas['StrideColumns'][]>();
 
 /** Fixes with impossible coordinates are dropped, and other out-of-range values are clamped. */
 export function encodeRecording(recording: Recording): EncodedRecording {
@@ -50,10 +53,17 @@ export function encodeRecording(recording: Recording): EncodedRecording {
                 bpm: encodeColumn(heartRates, 'bpm'),
             },
         },
-        strideEvents: LIMBS.map((limb) => encodeStrides(limb, recording.strides)).filter(
+        strideEvents: encodeStrideEvents(recording),
+    };
+}
+
+/** Returns the columns of each limb that has a stride. */
+export function encodeStrideEvents(recording: Recording): Schemas['StrideColumns'][] {
+    return getCachedStrideEvents(recording, [], () =>
+        LIMBS.map((limb) => encodeStrides(limb, recording.strides)).filter(
             (columns) => columns.timeMs !== '',
         ),
-    };
+    );
 }
 
 /** The decoded strides are in order of time. */

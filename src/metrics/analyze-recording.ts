@@ -7,11 +7,12 @@ import {
     RECOVERY_DURATION_MS,
     SECTIONAL_LENGTH_M,
 } from './constants';
-import { detectEffortRanges } from './effort-detector';
+import { detectEffortRanges, type EffortRange } from './effort-detector';
 import { measureEffort } from './efforts';
 import { getStrideLengthAt15M, getV200Ms, type SpeedPair } from './fitness';
 import { createHeartRateSeries, type HeartRateSeries } from './heart-rate-series';
 import { measureLoad } from './load';
+import { createRecordingCache } from './recording-cache';
 import { findRecoveryOrigin, measureRecovery } from './recovery';
 import { roundTo } from './rounding';
 import { getCountedRange, getRecordingTrace } from './samples';
@@ -25,8 +26,10 @@ import { findStepIndex, getSpeedAtTime, type Trace } from './trace/trace';
 import type {
     AnalysisOptions,
     Effort,
+    FinishLine,
     Recording,
     SessionAnalysis,
+    SessionBreakdown,
     SessionMetrics,
     StrideEvent,
     TimeRange,
@@ -34,6 +37,17 @@ import type {
 
 /** Strides this long before an effort are kept, so that the rate is known from its first point. */
 const STRIDE_LOOKUP_MARGIN_MS = 5000;
+
+/** The part of an analysis that does not depend on heart rate or on anything after Stop. */
+interface WorkAnalysis {
+    trace: Trace;
+    effortRanges: EffortRange[];
+    fastestEffort: Effort | null;
+    metrics: Partial<SessionMetrics>;
+    breakdown: Omit<SessionBreakdown, 'recoveryOriginTimeMs' | 'recoveryHrAfterStop'>;
+}
+
+const getCachedWork = createRecordingCache<WorkAnalysis>();
 
 /** The metrics of work that was logged without sensors: its whole duration is a heart rate gap. */
 export function createManualMetrics(durationMs: number): SessionMetrics {
@@ -126,13 +140,59 @@ function getTraceMetrics(trace: Trace): Partial<SessionMetrics> {
     };
 }
 
+function measureWork(
+    trace: Trace,
+    strides: StrideEvent[],
+    finishLine: FinishLine | null,
+): WorkAnalysis {
+    const effortRanges = detectEffortRanges(trace);
+    const efforts = effortRanges.map((effort) => measureEffort(trace, effort, finishLine));
+    const fastestEffort = maxBy(efforts, (effort) => effort.topSpeedMs) ?? null;
+    const symmetry = assessSymmetry({
+        strides,
+        getSpeedMs: (timeMs) => getSpeedAtTime(trace, timeMs),
+        fastestEffort,
+    });
+
+    return {
+        trace,
+        effortRanges,
+        fastestEffort,
+        metrics: {
+            ...(trace.length > 1 && getTraceMetrics(trace)),
+            ...(fastestEffort && getEffortMetrics(trace, strides, fastestEffort)),
+            symmetryIndex: symmetry?.indexPercent ?? null,
+            symmetryLimb: symmetry?.affectedLimb ?? null,
+        },
+        breakdown: {
+            sectionals: getSectionals(trace, SECTIONAL_LENGTH_M.metric),
+            furlongSectionals: getSectionals(trace, FURLONG_M),
+            efforts,
+            fastestEffortIndex: fastestEffort && efforts.indexOf(fastestEffort),
+            symmetry,
+        },
+    };
+}
+
+export function analyzeWork(
+    recording: Recording,
+    { trim, finishLine }: AnalysisOptions,
+): WorkAnalysis {
+    const range = getCountedRange(recording, trim);
+    const trace = getRecordingTrace(recording, range);
+    return getCachedWork(recording, [range, trace, finishLine], () => {
+        const strides = filterStrides(recording.strides, range.startTimeMs, range.endTimeMs);
+        return measureWork(trace, strides, finishLine);
+    });
+}
+
 /** Computes every figure of a session. With a trim, times stay on the recording's timeline. */
 export function analyzeRecording(recording: Recording, options: AnalysisOptions): SessionAnalysis {
     const range = getCountedRange(recording, options.trim);
-    const trace = getRecordingTrace(recording, range);
-    const effortRanges = detectEffortRanges(trace);
-    const efforts = effortRanges.map((effort) => measureEffort(trace, effort, options.finishLine));
-    const fastestEffort = maxBy(efforts, (effort) => effort.topSpeedMs) ?? null;
+    const { trace, effortRanges, fastestEffort, metrics, breakdown } = analyzeWork(
+        recording,
+        options,
+    );
 
     const series = buildHeartRateSeries(recording, range);
     const peakHr = series.getPeakBpm();
@@ -141,41 +201,27 @@ export function analyzeRecording(recording: Recording, options: AnalysisOptions)
         findRecoveryOrigin(series, trace, effortRanges, range.endTimeMs),
         range.endTimeMs,
         [
-            ...efforts.map((effort) => effort.startTimeMs),
+            ...breakdown.efforts.map((effort) => effort.startTimeMs),
             ...findLaterEffortStartsMs(recording, range.endTimeMs),
         ],
     );
     const v200Ms = getV200Ms(trace, series.samples, fastestEffort?.finishTimeMs ?? range.endTimeMs);
 
-    const strides = filterStrides(recording.strides, range.startTimeMs, range.endTimeMs);
-    const symmetry = assessSymmetry({
-        strides,
-        getSpeedMs: (timeMs) => getSpeedAtTime(trace, timeMs),
-        fastestEffort,
-    });
-
     return {
         metrics: {
             ...createManualMetrics(range.endTimeMs - range.startTimeMs),
-            ...(trace.length > 1 && getTraceMetrics(trace)),
-            ...(fastestEffort && getEffortMetrics(trace, strides, fastestEffort)),
+            ...metrics,
             ...measureLoad(series.samples, range),
             peakHr,
             recoveryHr: recovery.heartRates,
             recoveryScore: recovery.score,
             recoveryOrigin: peakHr === null ? null : recovery.origin,
-            symmetryIndex: symmetry?.indexPercent ?? null,
-            symmetryLimb: symmetry?.affectedLimb ?? null,
             v200Ms: roundTo(v200Ms, 2),
         },
         breakdown: {
-            sectionals: getSectionals(trace, SECTIONAL_LENGTH_M.metric),
-            furlongSectionals: getSectionals(trace, FURLONG_M),
-            efforts,
-            fastestEffortIndex: fastestEffort && efforts.indexOf(fastestEffort),
+            ...breakdown,
             recoveryOriginTimeMs: peakHr === null ? null : recovery.originTimeMs,
             recoveryHrAfterStop: recovery.heartRatesAfterStop,
-            symmetry,
         },
     };
 }

@@ -1,14 +1,16 @@
-import isEqual from 'lodash/isEqual';
-
 import { MAX_HEART_RATE_INTERVAL_MS, RECOVERY_DURATION_MS } from './constants';
+import { createRecordingCache } from './recording-cache';
 import { roundTo } from './rounding';
-import { createStrideRateLookup, getStrideLengthM } from './strides';
+import { createStrideRateLookup, getStrideLengthM, type StrideRateLookup } from './strides';
 import { findNearest, sortByTime } from './time-series';
-import { buildTrace } from './trace/build-trace';
+import { buildTrace, selectFixes } from './trace/build-trace';
 import { getPointAtTime, type Trace } from './trace/trace';
 import type { Recording, Sample, TimeRange } from './types';
 
 const SAMPLE_INTERVAL_MS = 1000;
+
+const getCachedTrace = createRecordingCache<Trace>();
+const getCachedStrideRateLookup = createRecordingCache<StrideRateLookup>();
 
 /** The part of `recording` that counts: `trim` within Start and Stop, or all of it. */
 export function getCountedRange(recording: Recording, trim: TimeRange | null): TimeRange {
@@ -16,18 +18,18 @@ export function getCountedRange(recording: Recording, trim: TimeRange | null): T
     return { startTimeMs: Math.min(Math.max(trim?.startTimeMs ?? 0, 0), endTimeMs), endTimeMs };
 }
 
-/** The analysis and the samples of a recording need the same trace, which is costly to build. */
-const latestTraces = new WeakMap<Recording, { range: TimeRange; trace: Trace }>();
-
-/** The trace of `recording` within `range`. `recording` must not change between calls. */
+/** The trace of `recording` within `range`. It keeps its identity until its fixes change. */
 export function getRecordingTrace(recording: Recording, range: TimeRange): Trace {
-    const latest = latestTraces.get(recording);
-    if (latest && isEqual(latest.range, range)) {
-        return latest.trace;
-    }
-    const trace = buildTrace(recording.locations, range);
-    latestTraces.set(recording, { range, trace });
-    return trace;
+    const { locations } = recording;
+    return getCachedTrace(recording, [range, selectFixes(locations, range)], () =>
+        buildTrace(locations, range),
+    );
+}
+
+export function getStrideRateLookup(recording: Recording): StrideRateLookup {
+    return getCachedStrideRateLookup(recording, [], () =>
+        createStrideRateLookup(recording.strides),
+    );
 }
 
 /**
@@ -38,7 +40,7 @@ export function buildSamples(recording: Recording, trim: TimeRange | null): Samp
     const range = getCountedRange(recording, trim);
     const trace = getRecordingTrace(recording, range);
     const heartRates = sortByTime(recording.heartRates);
-    const getStrideRateHz = createStrideRateLookup(recording.strides);
+    const getStrideRateHz = getStrideRateLookup(recording);
     const recoveryEndMs = Math.min(
         heartRates.at(-1)?.timeMs ?? 0,
         range.endTimeMs + RECOVERY_DURATION_MS,

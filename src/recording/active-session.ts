@@ -1,6 +1,13 @@
 import { createLiveAnalyzer, type LiveMetrics } from '@/metrics/live-analyzer';
 import { createStrideDetector, type MotionBlock } from '@/metrics/strides';
-import type { HeartRateSample, Limb, Recording, StrideEvent } from '@/metrics/types';
+import { sortByTime } from '@/metrics/time-series';
+import type {
+    HeartRateSample,
+    Limb,
+    LocationSample,
+    Recording,
+    StrideEvent,
+} from '@/metrics/types';
 import { createDropoutTracker, type LostSensor } from '@/sensors/dropout-tracker';
 import type { PairedSensor } from '@/sensors/types';
 import type { Clock } from '@/services/clock/types';
@@ -15,6 +22,7 @@ import {
     type SessionEvents,
 } from './journal/format';
 import type { JournalContents, JournalStore } from './journal/journal-store';
+import { createSummaryPrecomputation } from './summary-precomputation';
 import type { SessionHeader } from './types';
 
 /** A larger change of the wall clock against the monotonic clock is a step. */
@@ -37,7 +45,10 @@ export interface ActiveSession {
     stop(stopTimeMs: number): void;
     /** Journals what is new. Returns false while storage refuses writes. */
     writeJournal(): boolean;
+    /** Call it after `stop`. */
     getRecording(stopTimeMs: number): Recording;
+    /** After Stop, runs one step of the work that the Summary needs. */
+    precomputeSummary(): void;
 }
 
 function createInitialCheckpoint({ startedAtMs }: SessionHeader): Checkpoint {
@@ -69,8 +80,10 @@ export function createActiveSession(
     const fixTimeline = createFixTimeline(checkpoint.receiverOffsetMs);
     const detectors: Partial<Record<Limb, ReturnType<typeof createStrideDetector>>> = {};
     const girthSensors = header.setup.sensors.filter((sensor) => sensor.type === 'hr');
+    const precomputation = createSummaryPrecomputation(header.setup);
     const allEvents = createSessionEvents();
     let unwrittenEvents = createSessionEvents();
+    let finalStrides: StrideEvent[] | null = null;
     let hasUnwrittenChange = false;
     let writtenWallOffsetMs = checkpoint.wallTimeMs - checkpoint.timeMs;
     let { lastSampleTimeMs, stopTimeMs } = checkpoint;
@@ -107,6 +120,23 @@ export function createActiveSession(
         if (timeMs >= 0) {
             recordEvents({ strides: [{ ...stride, timeMs }] });
         }
+    }
+
+    /** The trace depends on the fixes up to Stop, and on the first one after it. */
+    function canChangeTrace(locations: LocationSample[]): boolean {
+        const previousTimeMs = allEvents.locations.at(-1)?.timeMs ?? 0;
+        const timesMs = [previousTimeMs, ...locations.map(({ timeMs }) => timeMs)];
+        return timesMs.some((timeMs) => timeMs <= (stopTimeMs ?? Infinity));
+    }
+
+    function getRecording(endTimeMs: number): Recording {
+        // No stride is added after Stop. The recording caches use this array as their key.
+        finalStrides ??= sortByTime(allEvents.strides).filter(({ timeMs }) => timeMs <= endTimeMs);
+        return buildRecording(
+            { ...allEvents, strides: finalStrides },
+            endTimeMs,
+            dropoutTracker.getLostSensors(header.setup.sensors, endTimeMs),
+        );
     }
 
     function writeJournal(): boolean {
@@ -166,6 +196,9 @@ export function createActiveSession(
             const locations = fixTimeline.addBatch(fixes, getTimeMs(), clock.getWallTimeMs());
             if (locations.length > 0) {
                 lastSampleTimeMs = getTimeMs();
+                if (canChangeTrace(locations)) {
+                    precomputation.restart();
+                }
                 recordEvents({ locations });
             }
         },
@@ -175,11 +208,12 @@ export function createActiveSession(
             analyzer.stop(timeMs);
         },
         writeJournal,
-        getRecording: (timeMs) =>
-            buildRecording(
-                allEvents,
-                timeMs,
-                dropoutTracker.getLostSensors(header.setup.sensors, timeMs),
-            ),
+        getRecording,
+        precomputeSummary() {
+            const endTimeMs = stopTimeMs;
+            if (endTimeMs !== null) {
+                precomputation.runNextStep(() => getRecording(endTimeMs));
+            }
+        },
     };
 }

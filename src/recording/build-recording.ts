@@ -1,17 +1,14 @@
 import sortedUniqBy from 'lodash/sortedUniqBy';
 
+import { sortByTime } from '@/metrics/time-series';
 import type { Recording } from '@/metrics/types';
 import type { LostSensor } from '@/sensors/dropout-tracker';
 
 import type { SessionEvents } from './journal/format';
 
-function sortByTime<Event extends { timeMs: number }>(events: Event[]): Event[] {
-    return [...events].sort((first, second) => first.timeMs - second.timeMs);
-}
-
 /**
- * Puts `events` in time order and removes repeated fixes. `lostSensors` are those that were lost at
- * Stop and never returned; their dropouts end at Stop.
+ * Puts the fixes in time order and removes repeated ones; `events.strides` is used as it is.
+ * `lostSensors` are those that were lost at Stop and never returned; their dropouts end at Stop.
  */
 export function buildRecording(
     events: SessionEvents,
@@ -28,7 +25,7 @@ export function buildRecording(
         stopTimeMs,
         locations: sortedUniqBy(sortByTime(events.locations), 'timeMs'),
         heartRates: events.heartRates,
-        strides: sortByTime(events.strides).filter((stride) => stride.timeMs <= stopTimeMs),
+        strides: events.strides,
         dropouts: [...events.dropouts, ...openDropouts].sort(
             (first, second) => first.from - second.from,
         ),

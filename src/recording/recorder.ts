@@ -103,6 +103,7 @@ export function createRecorder(options: RecorderOptions): Recorder {
             finishSession(session);
         } else {
             publishProgress();
+            session?.precomputeSummary();
         }
     }
 

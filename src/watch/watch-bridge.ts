@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
 
 import { createUnitFormat } from '@/locale';
@@ -29,14 +30,11 @@ export function startWatchBridge({
     getUnitSystem,
 }: WatchBridgeOptions): void {
     const handleCommand = createCommandHandler(recorder, clock);
+    const getUnitFormat = memoize(createUnitFormat);
     let lastContext: Partial<WatchSnapshot> | null = null;
 
     function getSnapshot(): WatchSnapshot {
-        return buildWatchSnapshot(
-            recorder,
-            createUnitFormat(getUnitSystem()),
-            clock.getWallTimeMs(),
-        );
+        return buildWatchSnapshot(recorder, getUnitFormat(getUnitSystem()), clock.getWallTimeMs());
     }
 
     function sendStateChange(): void {

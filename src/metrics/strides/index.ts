@@ -1,7 +1,7 @@
 export { getUsualCurves } from './fingerprints';
 export type { MotionBlock } from './motion-block';
 export { createStrideDetector } from './stride-detector';
-export { createStrideRateLookup, getStrideLengthM } from './stride-rate';
+export { createStrideRateLookup, getStrideLengthM, type StrideRateLookup } from './stride-rate';
 export { createStrideTracker, type LiveStrideMetrics } from './stride-tracker';
 export {
     assessSymmetry,

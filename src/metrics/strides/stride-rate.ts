@@ -4,6 +4,9 @@ import { groupByLimb } from './limbs';
 
 export type Contact = Pick<StrideEvent, 'limb' | 'timeMs' | 'contactMs'>;
 
+/** Returns the stride rate in Hz around `timeMs`. */
+export type StrideRateLookup = (timeMs: number) => number | null;
+
 /** 3.1 strides a second, above the rate of any racehorse. */
 export const MIN_STRIDE_PERIOD_MS = 320;
 /** Swing lasts 300 to 500 ms at every gait, so a longer one contains an undetected stride. */
@@ -50,10 +53,8 @@ export function getStrideLengthM(
         : speedMs / strideRateHz;
 }
 
-/** Returns a function that gives the stride rate in Hz around a time. `strides` has any order. */
-export function createStrideRateLookup(
-    strides: readonly Contact[],
-): (timeMs: number) => number | null {
+/** @param strides In any order. */
+export function createStrideRateLookup(strides: readonly Contact[]): StrideRateLookup {
     const periodsByBin = new Map<number, number[]>();
     for (const contacts of Object.values(groupByLimb(strides))) {
         for (let index = 1; index < contacts.length; index++) {

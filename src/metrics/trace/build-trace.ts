@@ -64,15 +64,23 @@ function interpolateFix(
     };
 }
 
-/** The trace of the `locations` within `range`. `locations` may be in any order. */
-export function buildTrace(locations: readonly LocationSample[], range: TimeRange): Trace {
-    const builder = createTraceBuilder(range.startTimeMs);
+/** The fixes within `range` in time order, and one interpolated at each end of it. */
+export function selectFixes(
+    locations: readonly LocationSample[],
+    range: TimeRange,
+): LocationSample[] {
     const sortedLocations = sortByTime(locations);
-    compact([
+    return compact([
         interpolateFix(sortedLocations, range.startTimeMs),
         ...sliceByTime(sortedLocations, range.startTimeMs, range.endTimeMs),
         interpolateFix(sortedLocations, range.endTimeMs),
-    ]).forEach((location) => builder.addLocation(location));
+    ]);
+}
+
+/** The trace of the `locations` within `range`. `locations` may be in any order. */
+export function buildTrace(locations: readonly LocationSample[], range: TimeRange): Trace {
+    const builder = createTraceBuilder(range.startTimeMs);
+    selectFixes(locations, range).forEach((location) => builder.addLocation(location));
     builder.flush();
     return builder.trace;
 }
