@@ -197,7 +197,7 @@ export function createActiveSession(
             if (locations.length > 0) {
                 lastSampleTimeMs = getTimeMs();
                 if (canChangeTrace(locations)) {
-                    precomputation.restart();
+                    precomputation.invalidateTrace();
                 }
                 recordEvents({ locations });
             }

@@ -7,18 +7,21 @@ import type { Recording } from '@/metrics/types';
 
 import type { SessionSetup } from './types';
 
-/** Each step fills a recording cache that the handover or the Summary reads. */
-const STEPS: ((recording: Recording, setup: SessionSetup) => unknown)[] = [
-    encodeStrideEvents,
-    getStrideRateLookup,
+/** Fills a recording cache that the handover or the Summary reads. */
+type Step = (recording: Recording, setup: SessionSetup) => unknown;
+
+const STRIDE_STEPS: Step[] = [encodeStrideEvents, getStrideRateLookup];
+const TRACE_STEPS: Step[] = [
     (recording) => getRecordingTrace(recording, getCountedRange(recording, null)),
     (recording, { finishLine }) => analyzeWork(recording, { finishLine, trim: null }),
 ];
+const STEPS = [...STRIDE_STEPS, ...TRACE_STEPS];
 
 interface SummaryPrecomputation {
     /** Does nothing once every step has run. */
     runNextStep(getRecording: () => Recording): void;
-    restart(): void;
+    /** Schedules the steps that depend on the trace again. */
+    invalidateTrace(): void;
 }
 
 /** Spreads the work that is fixed at Stop over the first ticks of the recovery countdown. */
@@ -33,8 +36,8 @@ export function createSummaryPrecomputation(setup: SessionSetup): SummaryPrecomp
                 stepIndex += 1;
             }
         },
-        restart() {
-            stepIndex = 0;
+        invalidateTrace() {
+            stepIndex = Math.min(stepIndex, STRIDE_STEPS.length);
         },
     };
 }
