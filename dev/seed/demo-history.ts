@@ -10,8 +10,8 @@ import type { DemoHorse, Trend } from './demo-horses';
 import { drawCanterWorkout, drawGallopWorkout } from './demo-workouts';
 
 /** Every week is alike, so a horse's ACWR is near 1 whichever day the seed runs on. */
-const WEEK = ['gallop', 'swim', 'rest', 'canter', 'gallop', 'treadmill', 'rest'] as const;
-/** Covers the 28-day ACWR chart and its chronic window. Earlier weeks hold only gallops. */
+const WEEK = ['gallop', 'swim', 'rest', 'canter', 'gallop', 'rest', 'rest'] as const;
+/** Covers the 28-day ACWR chart and its chronic window. Earlier weeks hold one gallop. */
 const FULL_WEEK_DAY_COUNT = 56;
 const TURF_CONDITIONS = ['good3', 'good4', 'good4', 'soft5', 'good4', 'soft6'] as const;
 const GALLOP_NOTES = [
@@ -98,9 +98,10 @@ function planSessions(context: HistoryContext): Upload[] {
     let gallopCount = 0;
 
     return range(lastDay, firstDay + 1).flatMap((daysAgo) => {
-        const work = WEEK[(daysAgo + 3 * horseIndex) % WEEK.length];
+        const dayIndex = (daysAgo + 3 * horseIndex) % WEEK.length;
+        const work = WEEK[dayIndex];
+        if (work === 'rest' || (daysAgo > FULL_WEEK_DAY_COUNT && dayIndex > 0)) return [];
         if (work === 'gallop') return planRecording(context, daysAgo, gallopCount++);
-        if (work === 'rest' || daysAgo > FULL_WEEK_DAY_COUNT) return [];
         if (work === 'canter') return planRecording(context, daysAgo, null);
 
         const minutes = Math.round(random.drawUniform(5, 8));
