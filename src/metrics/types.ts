@@ -220,7 +220,6 @@ export interface HistorySession {
 export interface WorkloadRow {
     id: string;
     localDate: string;
-    startedAt: string;
     /** The result of `getSessionLoad`. */
     load: number | null;
     peakHr: number | null;

@@ -13,8 +13,8 @@ export interface RecentHistory {
     hrvReadings: HrvReading[];
 }
 
-/** Covers a 28-day ACWR chart, each day's chronic window, and the 28 days that restart a baseline. */
-const RECENT_SESSION_DAYS = 90;
+/** Covers the three days of peaking, their chronic windows, and the 28 days that restart a baseline. */
+const RECENT_SESSION_DAYS = 60;
 /** The symmetry flag depends on this many assessed sessions, however old they are. */
 const ASSESSED_SESSION_COUNT = 3;
 /** Covers the 14-day mean of each of the three days that make a horse peaking. */
@@ -75,7 +75,6 @@ export function selectWorkloadRows(sessions: Session[], today: string): Workload
         .map((session) => ({
             id: session.id,
             localDate: session.localDate,
-            startedAt: session.startedAt,
             load: getSessionLoad(session),
             peakHr: session.metrics.peakHr,
             recoveryScore: session.metrics.recoveryScore,

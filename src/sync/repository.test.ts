@@ -63,12 +63,12 @@ test('a pending reading replaces the reading of its date', async () => {
     expect(repository.getHrvReadings('a')).toMatchObject([{ rmssdMs: 61 }]);
 });
 
-test('recent workload holds 90 days and the last three assessed sessions of any age', async () => {
+test('recent workload holds 60 days and the last three assessed sessions of any age', async () => {
     const metrics = { ...SESSION.metrics, symmetryIndex: 12 };
     const oldSessions = ['2025-01-01', '2025-02-01', '2025-03-01', '2025-04-01'].map((localDate) =>
         buildSession({ id: localDate, horseId: 'a', localDate, metrics }),
     );
-    const boundarySessions = ['2026-10-11', '2026-10-12'].map((localDate) =>
+    const boundarySessions = ['2026-11-10', '2026-11-11'].map((localDate) =>
         buildSession({ id: localDate, horseId: 'a', localDate }),
     );
 
@@ -78,7 +78,7 @@ test('recent workload holds 90 days and the last three assessed sessions of any 
         '2025-02-01',
         '2025-03-01',
         '2025-04-01',
-        '2026-10-12',
+        '2026-11-11',
     ]);
 });
 

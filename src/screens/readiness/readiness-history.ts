@@ -1,6 +1,7 @@
 import { getLoadSeries, type LoadDay } from '@/metrics/acwr';
 import { addDays } from '@/metrics/dates';
-import type { DailyHrv, WorkloadRow } from '@/metrics/types';
+import { getSessionLoad } from '@/metrics/load';
+import type { DailyHrv, HistorySession } from '@/metrics/types';
 
 const CHART_DAY_COUNT = 28;
 
@@ -10,7 +11,7 @@ export interface ReadinessDay extends LoadDay {
 
 /** The last four weeks, oldest first. The charts use a day's index as its x. */
 export function buildReadinessDays(
-    workload: readonly WorkloadRow[],
+    sessions: readonly HistorySession[],
     readings: readonly DailyHrv[],
     today: string,
 ): ReadinessDay[] {
@@ -20,7 +21,11 @@ export function buildReadinessDays(
             .filter(({ date }) => date >= firstDate)
             .map(({ date, rmssdMs }) => [date, rmssdMs]),
     );
-    return getLoadSeries(workload, today, CHART_DAY_COUNT).map((day) => ({
+    const loads = sessions.map((session) => ({
+        localDate: session.localDate,
+        load: getSessionLoad(session),
+    }));
+    return getLoadSeries(loads, today, CHART_DAY_COUNT).map((day) => ({
         ...day,
         rmssdMs: rmssdByDate.get(day.date) ?? null,
     }));

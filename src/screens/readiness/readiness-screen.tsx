@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Horse } from '@/api/types';
 import { Button, Screen } from '@/components';
-import { useHrvReadings, useRecentHistory } from '@/hooks/use-history';
+import { useHorseSessions, useHrvReadings } from '@/hooks/use-history';
 import { useHorseStatus } from '@/hooks/use-horse-status';
 import { useSyncNow } from '@/hooks/use-sync';
 import { useToday } from '@/hooks/use-today';
@@ -22,11 +22,11 @@ import { FlagNotice, ScoreCard } from './score-card';
 
 function ReadinessCards({ horse, status }: { horse: Horse; status: HorseStatus }): ReactElement {
     const today = useToday();
-    const { workload } = useRecentHistory(horse.id);
+    const sessions = useHorseSessions(horse.id);
     const readings = useHrvReadings(horse.id);
     const days = useMemo(
-        () => buildReadinessDays(workload, readings, today),
-        [workload, readings, today],
+        () => buildReadinessDays(sessions, readings, today),
+        [sessions, readings, today],
     );
     return (
         <>
